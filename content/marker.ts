@@ -1,0 +1,32 @@
+import {NOT_A_WARNING} from 'content/limitations';
+import {dayText, flowText, percentText} from 'river/display';
+import {markerFlow, MarkerLevel, sideOfMarker} from 'river/marker';
+import {Crossing, MarkerRule, Side} from 'types/records';
+import {Context} from 'types/river';
+
+export const DIRECTION_NAMES: Record<Side, string> = {above: 'Above', below: 'Below'};
+
+export const summariseMarker = (marker: MarkerRule | null, isBlocked: boolean, areChecksOn: boolean): string => {
+  if (!marker) {
+    return 'Not set';
+  }
+  const state = !marker.notify ? 'off' : isBlocked ? 'blocked' : areChecksOn ? 'on' : 'on, but background checks are off';
+  return `${DIRECTION_NAMES[marker.direction]} ${marker.pct}% · notify ${state}`;
+};
+
+export const describeMarkerLevel = (level: MarkerLevel, context: Context | null): string => {
+  if (!context || context.baselineMedian === null || context.latest === null || context.latestDate === null) {
+    return 'There is no recent median yet, so the marker waits for enough history.';
+  }
+  const flow = flowText(markerFlow(level.pct, context.baselineMedian));
+  const threshold = context.baselineMedian === 0 ? `The recent median is zero, so the marker sits at ${flow}.` : `${level.pct}% of the recent median is ${flow}.`;
+  const latest = `The latest value, ${flowText(context.latest)} on ${dayText(context.latestDate)},`;
+  return sideOfMarker(level, context) === level.direction
+    ? `${threshold} ${latest} is already past it. The next crossing comes only after flow has returned to the other side.`
+    : `${threshold} ${latest} has not reached it.`;
+};
+
+export const announceCrossing = (name: string, level: MarkerLevel, {latest, latestDate, pctOfMedian}: Crossing): {title: string; body: string} => {
+  const figure = pctOfMedian === null ? `${flowText(latest)} in a mostly dry bed` : `${percentText(pctOfMedian)} of recent median (${flowText(latest)})`;
+  return {title: `${name}: crossed ${level.direction} your ${level.pct}% marker`, body: `${figure} on ${dayText(latestDate)}. This is ${NOT_A_WARNING}.`};
+};

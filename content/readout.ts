@@ -1,0 +1,44 @@
+import {UNCERTAINTY} from 'content/limitations';
+import {percentOfMedian} from 'river/context';
+import {dayText, flowText, percentText, rangeText, weekdayText} from 'river/display';
+import {MarkerLevel} from 'river/marker';
+import {plottedValue} from 'river/timeline';
+import {DayValue, IsoDate} from 'types/river';
+
+export interface DayReadout {
+  heading: string;
+  value: string;
+  detail: string;
+}
+
+const describeDetail = (day: DayValue, median: number | null, marker?: MarkerLevel | null): string => {
+  if (day.kind === 'forecast') {
+    return day.p25 === null || day.p75 === null ? 'Range (p25–p75) unavailable' : `Middle half of runs (p25–p75): ${rangeText(day.p25, day.p75)}`;
+  }
+  if (day.discharge === null) {
+    return 'The model gave no value for this day';
+  }
+  const percent = percentOfMedian(day.discharge, median);
+  return percent === null ? 'Modeled daily mean' : `${percentText(percent, marker)} of the recent median`;
+};
+
+export const describeDay = (day: DayValue, median: number | null, marker?: MarkerLevel | null): DayReadout => {
+  const value = plottedValue(day);
+  return {
+    heading: `${weekdayText(day.date)} · ${day.kind === 'history' ? 'history' : 'forecast median'}`,
+    value: value === null ? 'Unavailable' : flowText(value),
+    detail: describeDetail(day, median, marker),
+  };
+};
+
+/** A cached forecast never turns into history, so on a later day the divider is no longer today. */
+export const describeDivider = (forecastStart: IsoDate, today: IsoDate): string => (forecastStart === today ? 'Today' : `Forecast from ${dayText(forecastStart)}`);
+
+export const describeUncertainty = (hasMedian: boolean, hasRange: boolean): string => {
+  if (hasRange) {
+    return `${hasMedian ? '' : 'The forecast median is unavailable. '}The shading is ${UNCERTAINTY}`;
+  }
+  return hasMedian
+    ? 'The forecast range (p25–p75) is unavailable, so the line looks surer than it is. The later weeks are much less certain.'
+    : 'The forecast median and its range (p25–p75) are unavailable for this cell.';
+};

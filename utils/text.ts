@@ -1,0 +1,19 @@
+import {countGraphemes, splitGraphemes} from 'unicode-segmenter/grapheme';
+
+// Control codes, invisible marks that ride along with pasted text, and halves of emoji, which no URL can carry.
+// eslint-disable-next-line no-control-regex
+const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ud800-\udfff]/gu;
+// Roomy for the longest emoji. It bounds the work, and the bytes, that a limit in characters lets through.
+const MAX_UNITS_PER_CHARACTER = 16;
+
+/** One line as it was meant: composed accents, single spaces, nothing invisible. */
+export const tidyLine = (text: string): string => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+
+/** Characters as a reader counts them, so a flag or a family emoji is one. */
+export const countCharacters = (text: string): number => countGraphemes(text);
+
+export const fitsIn = (text: string, limit: number): boolean => text.length <= limit || (text.length <= limit * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= limit);
+
+export const firstCharacters = (text: string, limit: number): string => Array.from(splitGraphemes(text)).slice(0, limit).join('');
+
+export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
