@@ -1,0 +1,78 @@
+import {least} from 'd3-array';
+import {useEffect, useMemo, useState} from 'react';
+
+import {Column, Row, Text} from 'components/core';
+import {gutterWidth, LabelStrip, tickText, ValueAxis} from 'components/ribbon/Axes';
+import {chooseDateTicks, fitFrame, traceShapes} from 'components/ribbon/geometry';
+import {Plot} from 'components/ribbon/Plot';
+import {Readout} from 'components/ribbon/Readout';
+import {ScrubSurface} from 'components/ribbon/ScrubSurface';
+import {createSelection} from 'components/ribbon/selection';
+import {describeDay, describeDivider} from 'content/readout';
+import {useContentSize} from 'hooks/useContentSize';
+import {daysBetween} from 'river/days';
+import {dayText, FLOW_UNIT} from 'river/display';
+import {MarkerLevel} from 'river/marker';
+import {plottedValue} from 'river/timeline';
+import {estimateTextWidth} from 'theme/typography';
+import {Context, IsoDate, Timeline} from 'types/river';
+
+export interface RibbonProps {
+  timeline: Timeline;
+  context: Context;
+  marker: MarkerLevel | null;
+  today: IsoDate;
+}
+
+const layOut = (timeline: Timeline, reference: number | null, width: number, fontScale: number) => {
+  const request = {timelines: [timeline], reference, width, height: Math.round(Math.min(Math.max(width * 0.6, 200, 150 * fontScale), 320))};
+  const gutter = gutterWidth([FLOW_UNIT, ...fitFrame(request).ticks.map(tickText)], fontScale);
+  const frame = fitFrame({...request, width: width - gutter});
+  const stops = timeline.days.map(day => {
+    const value = plottedValue(day);
+    return {x: frame.x(day.date), y: value === null ? null : frame.y(value)};
+  });
+  return {gutter, frame, stops, shapes: traceShapes(timeline, frame), dateTicks: chooseDateTicks(timeline, frame, estimateTextWidth('28 Nov', 'caption', fontScale) * 1.3)};
+};
+
+/** Starts on the latest value. A day that the user chose stays chosen through a refresh or a change of span, or else the nearest does. */
+const useSelection = ({days, forecastStart}: Timeline, latestDate: IsoDate | null) => {
+  const [memory] = useState(() => new Map<'chosen', IsoDate>());
+  const selection = useMemo(() => {
+    const target = memory.get('chosen') ?? latestDate ?? forecastStart;
+    const nearest = least(days.keys(), index => Math.abs(daysBetween(target, days[index]?.date ?? target)));
+    return createSelection(nearest ?? 0);
+  }, [days, forecastStart, latestDate, memory]);
+  useEffect(() => selection.subscribe(({index}) => memory.set('chosen', days[index]?.date ?? forecastStart)), [selection, days, forecastStart, memory]);
+  return selection;
+};
+
+export const Ribbon = ({timeline, context: {baselineMedian, latestDate}, marker, today}: RibbonProps) => {
+  const {width, fontScale} = useContentSize();
+  const {gutter, frame, stops, shapes, dateTicks} = useMemo(() => layOut(timeline, baselineMedian, width, fontScale), [timeline, baselineMedian, width, fontScale]);
+  const readouts = useMemo(() => timeline.days.map(day => describeDay(day, baselineMedian, marker)), [timeline, baselineMedian, marker]);
+  const selection = useSelection(timeline, latestDate);
+
+  return (
+    <Column gap={6}>
+      <Readout selection={selection} readouts={readouts} />
+      <Column>
+        <Row style={{marginBottom: 2 * fontScale}}>
+          <Text variant="caption" color="textSecondary" style={{width: gutter}}>
+            {FLOW_UNIT}
+          </Text>
+          <LabelStrip variant="captionStrong" labels={[{text: describeDivider(timeline.forecastStart, today), x: shapes.dividerX}]} width={frame.width} fontScale={fontScale} />
+        </Row>
+        <Row>
+          <ValueAxis frame={frame} ticks={frame.ticks} width={gutter} fontScale={fontScale} />
+          <ScrubSurface selection={selection} frame={frame} stops={stops} readouts={readouts}>
+            <Plot frame={frame} shapes={shapes} reference={baselineMedian} dateTicks={dateTicks} />
+          </ScrubSurface>
+        </Row>
+        <Row aria-hidden justify="flex-end">
+          <LabelStrip labels={dateTicks.map(date => ({text: dayText(date), x: frame.x(date)}))} width={frame.width} fontScale={fontScale} />
+        </Row>
+      </Column>
+    </Column>
+  );
+};

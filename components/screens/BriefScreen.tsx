@@ -1,0 +1,35 @@
+import {useMutation} from '@tanstack/react-query';
+
+import {Button} from 'components/content/Button';
+import {Card} from 'components/content/Card';
+import {Footnote} from 'components/content/Footnote';
+import {Notice} from 'components/content/Notice';
+import {Screen} from 'components/content/Screen';
+import {Text} from 'components/core';
+import {writeBrief} from 'content/brief';
+import {NO_CACHE} from 'content/failures';
+import {shareText} from 'device/share';
+import {useNow} from 'hooks/useNow';
+import {WatchpointView} from 'hooks/useWatchpoint';
+import {IS_SAMPLE} from 'network/hosts';
+
+export const BriefScreen = ({watchpoint, reading, lastError}: WatchpointView) => {
+  const now = useNow();
+  const brief = reading ? writeBrief({watchpoint, reading, lastError, now, isSample: IS_SAMPLE}) : NO_CACHE;
+  const {mutate: share, data: delivery, isError} = useMutation({mutationFn: () => shareText(brief)});
+  return (
+    <Screen title="Share brief">
+      <Card>
+        <Button label="Share" onPress={share} disabled={!reading} />
+        {delivery === 'copied' && <Notice isAlert icon="copy-outline" text="This browser cannot share, so the brief was copied to the clipboard." />}
+        {isError && <Notice isAlert text="The brief could not be shared. Try again, or select the text below and copy it." />}
+      </Card>
+      <Card>
+        <Text testID="brief-text" variant="small" selectable>
+          {brief}
+        </Text>
+      </Card>
+      <Footnote />
+    </Screen>
+  );
+};

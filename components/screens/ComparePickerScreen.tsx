@@ -1,0 +1,65 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMutation} from '@tanstack/react-query';
+import {useCallback} from 'react';
+
+import {Button} from 'components/content/Button';
+import {Card} from 'components/content/Card';
+import {ChoiceRow} from 'components/content/ChoiceRow';
+import {Notice} from 'components/content/Notice';
+import {Screen} from 'components/content/Screen';
+import {Column, Divider, Text} from 'components/core';
+import {WRITE_FAILED} from 'content/failures';
+import {useIsCompareFull} from 'hooks/useIsCompareFull';
+import {useWatchpointIds} from 'hooks/useWatchpointIds';
+import {cellCoordinates} from 'river/display';
+import {cellOf} from 'river/watchpoint';
+import {ScreenProps} from 'routes';
+import {useStore} from 'store/state';
+import {setCompared} from 'store/watchpoints';
+import {CARD_GAP} from 'theme/layout';
+
+interface Change {
+  id: string;
+  isCompared: boolean;
+}
+
+const PickerRow = ({id, isFull, onChange}: {id: string; isFull: boolean; onChange: (change: Change) => void}) => {
+  const watchpoint = useStore(state => state.watchpoints[id]);
+  const isCompared = Boolean(watchpoint?.compareSlot);
+  const toggle = useCallback(() => onChange({id, isCompared: !isCompared}), [onChange, id, isCompared]);
+  return (
+    watchpoint && (
+      <ChoiceRow
+        role="checkbox"
+        title={watchpoint.name}
+        subtitle={`Cell ${cellCoordinates(cellOf(watchpoint))}`}
+        isChosen={isCompared}
+        onPress={toggle}
+        disabled={isFull && !isCompared}
+      />
+    )
+  );
+};
+
+export const ComparePickerScreen = ({navigation}: ScreenProps<'ComparePicker'>) => {
+  const ids = useWatchpointIds();
+  const isFull = useIsCompareFull();
+  const {mutate, isError} = useMutation({mutationFn: ({id, isCompared}: Change) => setCompared(id, isCompared)});
+  const renderRow = useCallback(({item}: {item: string}) => <PickerRow id={item} isFull={isFull} onChange={mutate} />, [isFull, mutate]);
+  const close = useCallback(() => navigation.goBack(), [navigation]);
+
+  return (
+    <Screen title="Pick watchpoints" isList>
+      <Column grow padY={CARD_GAP}>
+        <FlashList data={ids} keyExtractor={String} renderItem={renderRow} ItemSeparatorComponent={Divider} />
+      </Column>
+      <Card>
+        {isError && <Notice isAlert text={WRITE_FAILED} />}
+        <Text aria-live="polite" variant="small" color="textSecondary">
+          {isFull ? 'Four are picked. Remove one to pick another.' : 'Compare holds up to four.'}
+        </Text>
+        <Button label="Done" onPress={close} />
+      </Card>
+    </Screen>
+  );
+};

@@ -1,0 +1,45 @@
+import {Button} from 'components/content/Button';
+import {Card} from 'components/content/Card';
+import {Footnote} from 'components/content/Footnote';
+import {Notice} from 'components/content/Notice';
+import {Screen} from 'components/content/Screen';
+import {Text} from 'components/core';
+import {DiscardDialog} from 'components/form/DiscardDialog';
+import {InputField} from 'components/form/InputField';
+import {SegmentsField} from 'components/form/SegmentsField';
+import {NotifyCard} from 'components/watchpoint/NotifyCard';
+import {describeMarkerLevel, DIRECTION_NAMES} from 'content/marker';
+import {useMarkerEditor} from 'hooks/useMarkerEditor';
+import {WatchpointView} from 'hooks/useWatchpoint';
+import {MARKER_RANGE} from 'types/records';
+
+export const MarkerScreen = ({watchpoint, reading}: WatchpointView) => {
+  const {control, level, notify, setNotify, isBlocked, submit, canSave, remove, writeError, guard} = useMarkerEditor(watchpoint);
+  return (
+    <Screen title="Marker">
+      <Card title={watchpoint.name}>
+        <InputField
+          control={control}
+          name="pct"
+          label="Percent of median"
+          hint={`A whole number, ${MARKER_RANGE.min}–${MARKER_RANGE.max}.`}
+          inputMode="numeric"
+          enterKeyHint="done"
+        />
+        <SegmentsField control={control} name="direction" label="Direction" names={DIRECTION_NAMES} />
+        {level && <Text variant="small">{describeMarkerLevel(level, reading?.context ?? null)}</Text>}
+        <Text variant="small" color="textSecondary">
+          Only the latest modeled day is compared with the marker. The forecast is not checked.
+        </Text>
+      </Card>
+      <NotifyCard value={notify} onChange={setNotify} isBlocked={isBlocked} />
+      <Card>
+        {writeError !== undefined && <Notice isAlert text={writeError} />}
+        <Button label="Save" onPress={submit} disabled={!canSave} />
+        {watchpoint.marker && <Button label="Remove marker" look="outlined" onPress={remove} />}
+      </Card>
+      <Footnote />
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+};

@@ -1,0 +1,38 @@
+import {Card} from 'components/content/Card';
+import {Notice} from 'components/content/Notice';
+import {Screen} from 'components/content/Screen';
+import {Text} from 'components/core';
+import {DiscardDialog} from 'components/form/DiscardDialog';
+import {InputField} from 'components/form/InputField';
+import {WRITE_FAILED} from 'content/failures';
+import {useNoteEditor} from 'hooks/useNoteEditor';
+import {WatchpointView} from 'hooks/useWatchpoint';
+import {MAX_NOTE_LENGTH} from 'river/inputs';
+import {countCharacters, fitsIn} from 'utils/text';
+
+// Counting a huge paste at every keystroke would stall the keyboard.
+const MAX_COUNTED = 10 * MAX_NOTE_LENGTH;
+
+export const NoteScreen = ({watchpoint}: WatchpointView) => {
+  const {control, text, isUnsaved, hasWriteFailed, guard} = useNoteEditor(watchpoint.id);
+  const count = fitsIn(text, MAX_COUNTED) ? countCharacters(text) : `Over ${MAX_COUNTED}`;
+  return (
+    <Screen title="Note">
+      <Card title={watchpoint.name} ruled={false}>
+        {hasWriteFailed && <Notice isAlert text={WRITE_FAILED} />}
+        <InputField
+          control={control}
+          name="text"
+          label="Private note"
+          hint="A gauge link, a contact, how you check. It stays on this device and is never in a brief."
+          multiline
+          autoFocus
+        />
+        <Text variant="caption" color="textSecondary">
+          {count} of {MAX_NOTE_LENGTH} characters · {isUnsaved ? 'Not saved yet' : text === '' ? 'Saves as you type' : 'Saved'}
+        </Text>
+      </Card>
+      <DiscardDialog guard={guard} message={fitsIn(text, MAX_NOTE_LENGTH) ? WRITE_FAILED : `The note is over ${MAX_NOTE_LENGTH} characters, so your last changes are not saved.`} />
+    </Screen>
+  );
+};

@@ -1,0 +1,36 @@
+import {Card} from 'components/content/Card';
+import {Notice} from 'components/content/Notice';
+import {Screen} from 'components/content/Screen';
+import {Waiting} from 'components/content/Waiting';
+import {LabelledInput} from 'components/form/LabelledInput';
+import {SamplePlaces} from 'components/watchpoint/SamplePlaces';
+import {SearchResults} from 'components/watchpoint/SearchResults';
+import {retryMessage} from 'content/failures';
+import {usePlaceSearch} from 'hooks/usePlaceSearch';
+import {IS_SAMPLE} from 'network/hosts';
+
+export const SearchScreen = () => {
+  const {text, setText, submit, query, inputError, isSearching, result, failure} = usePlaceSearch();
+  return (
+    <Screen title="Search place">
+      <Card>
+        <LabelledInput
+          label="Place"
+          hint="Search for a town on the river. Rivers and bridges are not listed."
+          error={inputError}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submit}
+          enterKeyHint="search"
+          autoCorrect={false}
+          autoComplete="off"
+          autoFocus
+        />
+        {isSearching && <Waiting text="Searching…" />}
+        {failure && <Notice isAlert text={failure === 'offline' ? 'Search needs a connection.' : retryMessage(failure)} actionLabel="Retry" onAction={submit} />}
+      </Card>
+      {query !== undefined && result && <SearchResults query={query} result={result} />}
+      {IS_SAMPLE && (text === '' || result?.places.length === 0) && <SamplePlaces onPick={setText} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,19 @@
+import {useMutation} from '@tanstack/react-query';
+
+import {setBackgroundChecks, useRegistration} from 'background/registration';
+import {WRITE_FAILED} from 'content/failures';
+import {useStore} from 'store/state';
+
+export const useBackgroundChecks = () => {
+  const {backgroundEnabled, lastBackgroundRun} = useStore(state => state.settings);
+  const registration = useRegistration();
+  const {mutate, isError, isPending, variables} = useMutation({mutationFn: setBackgroundChecks});
+  const refusal = `The system did not ${backgroundEnabled ? 'accept' : 'remove'} the background task. The app tries again each time you open it.`;
+  return {
+    isOn: isPending ? variables : backgroundEnabled,
+    setOn: mutate,
+    isRestricted: registration === 'restricted',
+    lastRun: lastBackgroundRun,
+    problem: isError ? WRITE_FAILED : registration === 'refused' ? refusal : null,
+  };
+};

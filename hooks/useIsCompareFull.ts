@@ -1,0 +1,9 @@
+import {useMemo} from 'react';
+
+import {lowestFreeSlot} from 'river/compare';
+import {useStore} from 'store/state';
+
+export const useIsCompareFull = (): boolean => {
+  const watchpoints = useStore(state => state.watchpoints);
+  return useMemo(() => lowestFreeSlot(Object.values(watchpoints)) === null, [watchpoints]);
+};

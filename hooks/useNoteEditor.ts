@@ -1,0 +1,44 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useCallback, useEffect, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {AppState} from 'react-native';
+
+import {useAfterPause} from 'hooks/useAfterPause';
+import {useLeaveGuard} from 'hooks/useLeaveGuard';
+import {noteFormSchema} from 'river/inputs';
+import {saveNote} from 'store/notes';
+import {useStore} from 'store/state';
+
+const TYPING_PAUSE_MS = 800;
+
+/** Saves after a pause in typing, on leaving the screen, and when the app leaves the front. */
+export const useNoteEditor = (id: string) => {
+  const storedText = useStore(state => state.notes[id]?.text ?? '');
+  const {control, getValues} = useForm({resolver: zodResolver(noteFormSchema), mode: 'onChange', defaultValues: {text: storedText}});
+  const text = useWatch({control, name: 'text'});
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+
+  const save = useCallback(async () => {
+    const note = noteFormSchema.safeParse(getValues()).data;
+    if (!note) {
+      return false;
+    }
+    const isSaved = await saveNote(id, note.text).then(
+      () => true,
+      () => false,
+    );
+    setHasWriteFailed(!isSaved);
+    return isSaved;
+  }, [getValues, id]);
+
+  useAfterPause(text, TYPING_PAUSE_MS, save);
+
+  // Android stops timers in the background, so the pause might never end.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => state !== 'active' && void save());
+    return () => subscription.remove();
+  }, [save]);
+
+  const isUnsaved = text !== storedText;
+  return {control, text, isUnsaved, hasWriteFailed: hasWriteFailed && isUnsaved, guard: useLeaveGuard(isUnsaved, save)};
+};

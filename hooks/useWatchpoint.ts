@@ -1,0 +1,22 @@
+import {useMemo} from 'react';
+
+import {unpackReading} from 'store/series';
+import {useStore} from 'store/state';
+import {FailureKind} from 'types/failure';
+import {Watchpoint} from 'types/records';
+import {Reading} from 'types/river';
+
+export interface WatchpointView {
+  watchpoint: Watchpoint;
+  reading: Reading | null;
+  lastError: FailureKind | null;
+}
+
+/** Follows one watchpoint alone, so the number saved does not matter. Null once it is deleted. */
+export const useWatchpoint = (id: string): WatchpointView | null => {
+  const watchpoint = useStore(state => state.watchpoints[id]);
+  const cache = useStore(state => state.series[id]?.cache);
+  const lastError = useStore(state => state.series[id]?.lastError ?? null);
+  const reading = useMemo(() => unpackReading(cache), [cache]);
+  return watchpoint ? {watchpoint, reading, lastError} : null;
+};

@@ -1,0 +1,33 @@
+import {Lato_400Regular} from '@expo-google-fonts/lato/400Regular';
+import {Lato_700Bold} from '@expo-google-fonts/lato/700Bold';
+import {Lato_900Black} from '@expo-google-fonts/lato/900Black';
+import {TextStyle} from 'react-native';
+
+export const fontFiles = {Lato_400Regular, Lato_700Bold, Lato_900Black};
+
+export const fontFamilies = {regular: 'Lato_400Regular', bold: 'Lato_700Bold', heavy: 'Lato_900Black'} satisfies Record<string, keyof typeof fontFiles>;
+
+const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({fontFamily, fontSize, lineHeight});
+
+export const typeScale = {
+  headline: face(fontFamilies.heavy, 28, 34),
+  title: face(fontFamilies.heavy, 20, 24),
+  figure: face(fontFamilies.bold, 20, 24),
+  heading: face(fontFamilies.heavy, 16, 22),
+  strong: face(fontFamilies.bold, 16, 22),
+  body: face(fontFamilies.regular, 16, 22),
+  small: face(fontFamilies.regular, 14, 21),
+  smallStrong: face(fontFamilies.bold, 14, 21),
+  label: {...face(fontFamilies.heavy, 13, 18), textTransform: 'uppercase'},
+  caption: face(fontFamilies.regular, 12, 18),
+  captionStrong: face(fontFamilies.bold, 12, 18),
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typeScale;
+
+/** Text follows the system's size up to this multiple. */
+export const MAX_FONT_SCALE = 2;
+
+/** A generous estimate for Lato, for laying out text before it can be measured. */
+export const estimateTextWidth = (text: string, variant: TextVariant, fontScale: number): number =>
+  (text.length + (text.match(/\d/g)?.length ?? 0) * 0.2 + 1) * 0.49 * typeScale[variant].fontSize * fontScale;
