@@ -1,0 +1,3 @@
+import {exportApp} from 'scripts/expo';
+
+exportApp(['web'], 'dist/web');

@@ -1,0 +1,3 @@
+import {runExpo} from 'scripts/expo';
+
+runExpo(['start', ...process.argv.slice(2)]);

@@ -1,0 +1,123 @@
+import {Mutex} from 'async-mutex';
+import {sum} from 'd3-array';
+import {once} from 'node:events';
+import {createServer, ServerResponse} from 'node:http';
+import {AddressInfo} from 'node:net';
+import {setTimeout as sleep} from 'node:timers/promises';
+
+import {answerFlood, cellFor, costOf} from 'tests/standIn/floodApi';
+import {answerSearch} from 'tests/standIn/geocodingApi';
+import {cellKey} from 'tests/standIn/grid';
+import {refusal, Reply} from 'tests/standIn/reply';
+import {River, Script, scriptRiver} from 'tests/standIn/rivers';
+import {Point} from 'types/river';
+
+const MAX_OUTSTANDING = 5;
+const CALLS_PER_MINUTE = 600;
+
+/** What to do in place of the right reply. A function gets that reply to spoil or delay. */
+export type Fault = 'hang' | 'drop' | Reply | ((right: Reply) => Reply | Promise<Reply>);
+
+export interface FaultScope {
+  when?: (url: URL) => boolean;
+  times?: number;
+}
+
+/** Both Open-Meteo APIs on a loopback port, for the demo and every test. All its rivers are generated. */
+export class StandIn {
+  url = '';
+  requests: URL[] = [];
+  /** How many requests it has refused for being too many, unprompted. */
+  rateLimited = 0;
+  mostOutstanding = 0;
+  latencyMs = 0;
+  clock: () => number = () => Date.now();
+
+  private scripted = new Map<string, River>();
+  private faults: ({fault: Fault} & Required<FaultScope>)[] = [];
+  private spent: {at: number; cost: number}[] = [];
+  private outstanding = 0;
+  private readonly oneAtATime = new Mutex();
+  private readonly server = createServer((request, response) => void this.serve(new URL(request.url ?? '/', this.url), response));
+
+  async start(port = 0): Promise<this> {
+    await once(this.server.listen(port, '127.0.0.1'), 'listening');
+    this.url = `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
+    return this;
+  }
+
+  async stop(): Promise<void> {
+    this.server.closeAllConnections();
+    await once(this.server.close(), 'close');
+  }
+
+  script(point: Point, script: Script): void {
+    const cell = cellFor(point);
+    if (cell) {
+      this.scripted.set(cellKey(cell), scriptRiver(script));
+    }
+  }
+
+  misbehave(fault: Fault, {when = () => true, times = Infinity}: FaultScope = {}): void {
+    this.faults.push({fault, when, times});
+  }
+
+  behave(): void {
+    this.faults = [];
+  }
+
+  /** Holds the next matching reply until `release` is called. */
+  hold(when?: FaultScope['when']): {arrived: Promise<void>; release: () => void} {
+    let release = (): void => undefined;
+    const released = new Promise<void>(resolve => (release = resolve));
+    const arrived = new Promise<void>(resolve => {
+      const wait = (right: Reply) => {
+        resolve();
+        return released.then(() => right);
+      };
+      this.misbehave(wait, {when, times: 1});
+    });
+    return {arrived, release};
+  }
+
+  resetQuota(): void {
+    this.spent = [];
+  }
+
+  private async serve(url: URL, response: ServerResponse): Promise<void> {
+    this.requests.push(url);
+    const closed = once(response, 'close');
+    const send = ({status, body}: Reply) =>
+      response.writeHead(status, {'content-type': body.startsWith('<') ? 'text/html' : 'application/json; charset=utf-8', 'access-control-allow-origin': '*'}).end(body);
+    const answer = async (right: () => Reply) => {
+      await sleep(this.latencyMs);
+      const planned = this.faults.find(({when, times}) => times > 0 && when(url));
+      if (planned) {
+        planned.times -= 1;
+      }
+      const fault = planned?.fault ?? right();
+      if (fault === 'drop') {
+        response.destroy();
+      } else if (fault !== 'hang') {
+        void Promise.resolve(typeof fault === 'function' ? fault(right()) : fault).then(send);
+      }
+      await closed;
+    };
+
+    if (url.pathname !== '/v1/flood') {
+      return answer(() => (url.pathname === '/v1/search' ? answerSearch(url.searchParams) : refusal(404, 'Not Found')));
+    }
+    const cost = costOf(url.searchParams);
+    this.spent = this.spent.filter(({at}) => performance.now() - at < 60_000);
+    if (this.outstanding >= MAX_OUTSTANDING || sum(this.spent, call => call.cost) + cost > CALLS_PER_MINUTE) {
+      this.rateLimited += 1;
+      send(refusal(429, 'Too many requests'));
+      return;
+    }
+    this.spent.push({at: performance.now(), cost});
+    this.outstanding += 1;
+    this.mostOutstanding = Math.max(this.mostOutstanding, this.outstanding);
+    await this.oneAtATime.runExclusive(() => answer(() => answerFlood(url.searchParams, {now: this.clock(), scripted: this.scripted})));
+    this.outstanding -= 1;
+  }
+}
