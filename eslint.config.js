@@ -66,7 +66,7 @@ module.exports = typescript.config(
   {
     files: ['**/*.js', 'bench/peer/**', ...TESTS],
     extends: [typescript.configs.disableTypeChecked],
-    languageOptions: {globals: {...globals.node, ...globals.jest}},
+    languageOptions: {globals: {...globals.node, ...globals.jest, ...globals.browser}},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
 );

@@ -1,3 +1,5 @@
+import {millisecondsInDay} from 'date-fns/constants';
+
 import {fullTimeText, timeText} from 'river/display';
 import {isInFuture, isStale, STALE_AFTER_HOURS} from 'river/freshness';
 import {FailureKind} from 'types/failure';
@@ -45,7 +47,9 @@ export const describeFetchState = (fetchedAt: number | null, lastError: FailureK
     lines.push(`Refresh failed. ${FAILURE_CAUSES[lastError]}${fetchedAt === null ? '' : ` Last good data: ${formatTime(fetchedAt)}.`}`);
   }
   if (fetchedAt !== null && isStale(fetchedAt, now)) {
-    const reason = isInFuture(fetchedAt, now) ? 'which is ahead of this device’s clock' : `over ${STALE_AFTER_HOURS} hours ago`;
+    const days = Math.floor((now - fetchedAt) / millisecondsInDay);
+    const age = days >= 2 ? `${days} days ago` : `over ${STALE_AFTER_HOURS} hours ago`;
+    const reason = isInFuture(fetchedAt, now) ? 'which is ahead of this device’s clock' : age;
     lines.push(`This data is stale: it was fetched ${formatTime(fetchedAt)}, ${reason}.`);
   }
   return lines;

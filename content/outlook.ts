@@ -16,7 +16,7 @@ export const describeOutlook = (reading: Reading, today: IsoDate, formatDay = da
     return {text: lastDay && lastDay < today ? `This forecast ended on ${formatDay(lastDay)}, so there is no outlook.` : 'The forecast median is unavailable.', standsOut: false};
   }
   if (peak.flow === 0) {
-    return {text: `The highest forecast median is ${flowText(0)}: no flow on any coming day that has one.`, standsOut: false};
+    return {text: `The forecast median stays at ${flowText(0)}.`, standsOut: false};
   }
   const share = peak.pctOfMedian === null ? '' : ` (${percentText(peak.pctOfMedian)} of the recent median)`;
   const standsOut = peak.outrunsBand || peak.outrunsLatest;

@@ -34,11 +34,13 @@ export const describeDay = (day: DayValue, median: number | null, marker?: Marke
 /** A cached forecast never turns into history, so on a later day the divider is no longer today. */
 export const describeDivider = (forecastStart: IsoDate, today: IsoDate): string => (forecastStart === today ? 'Today' : `Forecast from ${dayText(forecastStart)}`);
 
-export const describeUncertainty = (hasMedian: boolean, hasRange: boolean): string => {
-  if (hasRange) {
-    return `${hasMedian ? '' : 'The forecast median is unavailable. '}The shading is ${UNCERTAINTY}`;
+export const describeUncertainty = (forecast: DayValue[]): string => {
+  const hasMedian = forecast.some(day => day.median !== null);
+  if (forecast.every(day => day.p25 === null)) {
+    return hasMedian
+      ? 'The forecast range (p25–p75) is unavailable, so the line looks surer than it is. The later weeks are much less certain.'
+      : 'The forecast median and its range (p25–p75) are unavailable for this cell.';
   }
-  return hasMedian
-    ? 'The forecast range (p25–p75) is unavailable, so the line looks surer than it is. The later weeks are much less certain.'
-    : 'The forecast median and its range (p25–p75) are unavailable for this cell.';
+  const unseen = forecast.every(day => day.p25 === day.p75) ? ' Here it has no width, because those runs agree.' : '';
+  return `${hasMedian ? '' : 'The forecast median is unavailable. '}The shading is ${UNCERTAINTY}${unseen}`;
 };

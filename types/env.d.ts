@@ -4,5 +4,6 @@ declare namespace NodeJS {
     EXPO_PUBLIC_STAND_IN_URL?: string;
     CHROMIUM_PATH?: string;
     PATH?: string;
+    SEED?: string;
   }
 }

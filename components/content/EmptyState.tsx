@@ -1,5 +1,6 @@
 import {Button} from 'components/content/Button';
 import {Column, Icon, IconName, Text} from 'components/core';
+import {useContentSize} from 'hooks/useContentSize';
 
 interface Props {
   icon: IconName;
@@ -15,7 +16,7 @@ export const EmptyState = ({icon, headline, sentence, actionLabel, onAction}: Pr
     <Column fill="tint" align="center" justify="center" style={{width: 112, height: 112, borderRadius: 56, alignSelf: 'center'}}>
       <Icon name={icon} size={56} />
     </Column>
-    <Text role="heading" variant="headline" centered>
+    <Text role="heading" variant={useContentSize().hasLargeText ? 'title' : 'headline'} centered>
       {headline}
     </Text>
     <Text color="textSecondary" centered>

@@ -27,7 +27,11 @@ export const Notice = ({text, isAlert = false, icon = isAlert ? 'alert-circle-ou
         <Icon name={icon} color="accentPressed" />
       </Column>
       <Column grow align="flex-start">
-        <Text role={isAlert ? 'alert' : undefined} aria-live={isAlert ? 'polite' : undefined} variant="small" style={{paddingTop: 10, paddingBottom: onAction ? 0 : 10}}>
+        <Text
+          role={isAlert ? 'alert' : undefined}
+          accessibilityLiveRegion={isAlert ? 'polite' : undefined}
+          variant="small"
+          style={{paddingTop: 10, paddingBottom: onAction ? 0 : 10}}>
           {text}
         </Text>
         {onAction && (

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'components/content/IconButton';
 import {Column, Row, Text} from 'components/core';
 import {SAMPLE_DATA} from 'content/limitations';
+import {useContentSize} from 'hooks/useContentSize';
 import {IS_SAMPLE} from 'network/hosts';
 import {colors} from 'theme/colors';
 import {CARD_GAP, MAX_CONTENT_WIDTH, TOUCH_TARGET} from 'theme/layout';
@@ -38,13 +39,14 @@ const BackButton = () => {
 /** The header is drawn here, inside the keyboard-avoiding view, so that no platform needs an offset for it. */
 export const Screen = ({title, isTab = false, left = isTab ? null : <BackButton />, right, isList = false, children}: PropsWithChildren<Props>) => {
   const insets = useSafeAreaInsets();
+  const {hasLargeText} = useContentSize();
   const paddingBottom = isTab ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Column fill="card" style={{paddingTop: insets.top}}>
         <Row padX={6} padY={4} gap={4} style={styles.column}>
           <Column style={styles.slot}>{left}</Column>
-          <Text role="heading" variant={title.length > LONG_TITLE ? 'heading' : 'title'} centered numberOfLines={2} style={{flex: 1}}>
+          <Text role="heading" variant={title.length > LONG_TITLE || hasLargeText ? 'heading' : 'title'} centered numberOfLines={2} style={{flex: 1}}>
             {title}
           </Text>
           <Column style={styles.slot}>{right}</Column>

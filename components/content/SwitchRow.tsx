@@ -23,7 +23,7 @@ export const SwitchRow = ({label, value, onChange, disabled = false}: Props) => 
       <Pressable aria-hidden tabIndex={-1} accessible={false} onPress={toggle} disabled={disabled} style={{flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center'}}>
         <Text variant="strong">{label}</Text>
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} trackColor={TRACK_COLORS} thumbColor={colors.card} {...WEB_THUMB} />
+      <Switch accessible accessibilityLabel={label} value={value} onValueChange={onChange} disabled={disabled} trackColor={TRACK_COLORS} thumbColor={colors.card} {...WEB_THUMB} />
     </Row>
   );
 };

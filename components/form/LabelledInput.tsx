@@ -49,7 +49,7 @@ export const LabelledInput = ({label, hint, error, ...props}: LabelledInputProps
         style={[styles.input, props.multiline && styles.multiline, error !== undefined && styles.invalid]}
       />
       {message !== undefined && (
-        <Text id={messageId} aria-live={error === undefined ? undefined : 'polite'} variant="small" color={error === undefined ? 'textSecondary' : 'error'}>
+        <Text id={messageId} accessibilityLiveRegion={error === undefined ? undefined : 'polite'} variant="small" color={error === undefined ? 'textSecondary' : 'error'}>
           {message}
         </Text>
       )}

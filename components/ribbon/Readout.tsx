@@ -1,4 +1,4 @@
-import {useCallback, useLayoutEffect, useState} from 'react';
+import {useCallback} from 'react';
 import {useStore} from 'zustand';
 
 import {IconButton} from 'components/content/IconButton';
@@ -7,25 +7,17 @@ import {Selection, stepBy} from 'components/ribbon/selection';
 import {DayReadout} from 'content/readout';
 import {useContentSize} from 'hooks/useContentSize';
 import {RADIUS, TOUCH_TARGET} from 'theme/layout';
-import {estimateTextWidth, typeScale} from 'theme/typography';
+import {estimateTextWidth, TextVariant, typeScale} from 'theme/typography';
 
 interface Props {
   selection: Selection;
   readouts: DayReadout[];
 }
 
-const LINES = [
-  {part: 'heading', variant: 'caption', color: 'textSecondary'},
-  {part: 'value', variant: 'title', color: 'text'},
-  {part: 'detail', variant: 'caption', color: 'textSecondary'},
-] as const;
+const PADDING = 6;
 
 /** A bare string, so that a change of day does not render the `Text` around it. */
-const LiveText = ({selection, readouts, part}: Props & {part: keyof DayReadout}) => {
-  const [, setIndex] = useState(0);
-  useLayoutEffect(() => selection.subscribe(({index}) => setIndex(index)), [selection]);
-  return readouts[selection.getState().index]?.[part];
-};
+const LiveText = ({selection, readouts, part}: Props & {part: keyof DayReadout}) => useStore(selection, ({index}) => readouts[index]?.[part]);
 
 const StepButton = ({selection, readouts, days}: Props & {days: -1 | 1}) => {
   const isAtEnd = useStore(selection, ({restingIndex}) => readouts[restingIndex + days] === undefined);
@@ -35,26 +27,32 @@ const StepButton = ({selection, readouts, days}: Props & {days: -1 | 1}) => {
 
 /** The tooltip. It sits above the plot, where a finger cannot cover it, and has room for its longest day, so the plot never jumps. */
 export const Readout = (props: Props) => {
-  const {width, fontScale} = useContentSize();
-  const textWidth = width - 2 * TOUCH_TARGET;
-  const heightOf = ({part, variant}: (typeof LINES)[number]) => {
+  const {width, fontScale, hasLargeText} = useContentSize();
+  const layOut = (part: keyof DayReadout, variant: TextVariant, padX: number) => {
+    const room = width - 2 * padX;
     const widest = Math.max(...props.readouts.map(readout => estimateTextWidth(readout[part], variant, fontScale)));
-    // Wrapped lines break between words, and so run short.
-    return (widest <= textWidth ? 1 : Math.ceil(widest / (textWidth * 0.85))) * typeScale[variant].lineHeight * fontScale;
+    return {part, variant, padX, height: Math.ceil(widest / room) * typeScale[variant].lineHeight * fontScale};
   };
+  const heading = layOut('heading', 'caption', PADDING);
+  const value = layOut('value', hasLargeText ? 'heading' : 'title', TOUCH_TARGET);
+  const detail = layOut('detail', 'caption', PADDING);
+
   return (
-    <Row fill="page" padY={6} style={{borderRadius: RADIUS}}>
-      <StepButton {...props} days={-1} />
-      <Column testID="ribbon-readout" grow accessible>
-        {LINES.map(line => (
-          <Column key={line.part} justify="center" style={{minHeight: heightOf(line)}}>
-            <Text variant={line.variant} color={line.color} centered>
-              <LiveText {...props} part={line.part} />
+    <Column fill="page" padY={PADDING} style={{borderRadius: RADIUS}}>
+      <Column testID="ribbon-readout" accessible>
+        {[heading, value, detail].map(({part, variant, padX, height}) => (
+          <Column key={part} padX={padX} justify="center" style={{minHeight: height}}>
+            <Text variant={variant} color={part === 'value' ? 'text' : 'textSecondary'} centered>
+              <LiveText {...props} part={part} />
             </Text>
           </Column>
         ))}
       </Column>
-      <StepButton {...props} days={1} />
-    </Row>
+      {/* The buttons flank the value alone, which leaves the longer lines the full width. */}
+      <Row justify="space-between" pointerEvents="box-none" style={{position: 'absolute', left: 0, right: 0, top: PADDING + heading.height + (value.height - TOUCH_TARGET) / 2}}>
+        <StepButton {...props} days={-1} />
+        <StepButton {...props} days={1} />
+      </Row>
+    </Column>
   );
 };

@@ -25,7 +25,7 @@ export interface RibbonProps {
 }
 
 const layOut = (timeline: Timeline, reference: number | null, width: number, fontScale: number) => {
-  const request = {timelines: [timeline], reference, width, height: Math.round(Math.min(Math.max(width * 0.6, 200, 150 * fontScale), 320))};
+  const request = {timelines: [timeline], reference, width, height: Math.round(Math.min(Math.max(width * 0.6, 200, 115 * fontScale), 320))};
   const gutter = gutterWidth([FLOW_UNIT, ...fitFrame(request).ticks.map(tickText)], fontScale);
   const frame = fitFrame({...request, width: width - gutter});
   const stops = timeline.days.map(day => {

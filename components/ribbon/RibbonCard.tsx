@@ -26,7 +26,7 @@ export const RibbonCard = ({timeline, ...props}: RibbonProps) => {
         names={{history: latest !== null && 'History', forecast: hasMedian && 'Forecast', range: hasRange && 'p25–p75', reference: baselineMedian !== null && 'Recent median'}}
       />
       <Text variant="caption" color="textSecondary">
-        {describeUncertainty(hasMedian, hasRange)}
+        {describeUncertainty(forecast)}
       </Text>
     </Card>
   );

@@ -55,7 +55,7 @@ export const ComparePickerScreen = ({navigation}: ScreenProps<'ComparePicker'>) 
       </Column>
       <Card>
         {isError && <Notice isAlert text={WRITE_FAILED} />}
-        <Text aria-live="polite" variant="small" color="textSecondary">
+        <Text accessibilityLiveRegion="polite" variant="small" color="textSecondary">
           {isFull ? 'Four are picked. Remove one to pick another.' : 'Compare holds up to four.'}
         </Text>
         <Button label="Done" onPress={close} />

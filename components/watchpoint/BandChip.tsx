@@ -15,7 +15,7 @@ const LOOKS: Record<Band, {icon: IconName; fill: ColorKey; ink: ColorKey}> = {
 export const BandChip = ({band, isStacked = false}: {band: Band; isStacked?: boolean}) => {
   const {icon, fill, ink} = LOOKS[band];
   return (
-    <Row wrap={!isStacked} style={{flexDirection: isStacked ? 'column-reverse' : 'row', columnGap: 6, flexShrink: 1}}>
+    <Row wrap={!isStacked} align={isStacked ? 'flex-end' : 'center'} style={{flexDirection: isStacked ? 'column-reverse' : 'row', columnGap: 6, flexShrink: 1}}>
       <Text variant="caption" color="textSecondary">
         Evidence prompt
       </Text>

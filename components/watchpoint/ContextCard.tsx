@@ -5,7 +5,7 @@ import {Text} from 'components/core';
 import {BandChip} from 'components/watchpoint/BandChip';
 import {NO_FIGURE, readingFigures} from 'components/watchpoint/readingFigures';
 import {explainBand} from 'content/bands';
-import {listCautions} from 'content/cautions';
+import {describeOverdue, listCautions} from 'content/cautions';
 import {describeOutlook} from 'content/outlook';
 import {cellCoordinates, ChangeSpan, changeText, distanceText, percentText, timeText} from 'river/display';
 import {cellOf} from 'river/watchpoint';
@@ -18,6 +18,7 @@ const changeFigure = (label: string, change: number | null, span: ChangeSpan): F
 export const ContextCard = ({watchpoint, reading, today}: {watchpoint: Watchpoint; reading: Reading; today: IsoDate}) => {
   const {band, pctOfMedian, change1d, change3d} = reading.context;
   const outlook = describeOutlook(reading, today);
+  const overdue = describeOverdue(reading, today);
   const figures = [
     ...readingFigures(reading, 'Median'),
     {label: 'Of median', value: pctOfMedian === null ? NO_FIGURE : percentText(pctOfMedian, watchpoint.marker)},
@@ -27,12 +28,13 @@ export const ContextCard = ({watchpoint, reading, today}: {watchpoint: Watchpoin
 
   return (
     <Card testID="context-card" title="Context" aside={<BandChip band={band} />}>
+      {/* What would make the band alone misleading stands right under it. */}
+      {overdue !== null && <Notice icon="time-outline" text={overdue} />}
+      {outlook.standsOut && <Notice icon="trending-up" text={outlook.text} />}
       <Figures figures={figures} columns={3} />
       <Text variant="small">{explainBand(reading, watchpoint.marker)}</Text>
-      {outlook.standsOut ? <Notice icon="trending-up" text={outlook.text} /> : <Text variant="small">{outlook.text}</Text>}
-      {listCautions(watchpoint, reading, today).map(caution => (
-        <Notice key={caution} text={caution} />
-      ))}
+      {!outlook.standsOut && <Text variant="small">{outlook.text}</Text>}
+      {listCautions(watchpoint, reading, today).map(caution => caution !== overdue && <Notice key={caution} text={caution} />)}
       <Text variant="caption" color="textSecondary">
         Fetched {timeText(reading.fetchedAt)} · cell {cellCoordinates(cellOf(watchpoint))} · {distanceText(watchpoint.cellDistanceKm)} from {watchpoint.placeLabel}
       </Text>

@@ -1,0 +1,25 @@
+// Published as ES modules only, or with their source as the React Native entry.
+const UNTRANSPILED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@shopify/flash-list', 'd3-', 'internmap', 'nanoid'];
+
+const NOT_PER_PLATFORM = ['<rootDir>/tests/prebuild.test.ts'];
+
+const project = platform => {
+  const {transform} = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    modulePaths: ['<rootDir>'],
+    modulePathIgnorePatterns: ['<rootDir>/(dist|bench|android|ios)/'],
+    testMatch: ['**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['/node_modules/', ...NOT_PER_PLATFORM],
+    transform: {...transform, '\\.mjs$': transform['\\.[jt]sx?$']},
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`, '/node_modules/react-native-reanimated/plugin/', '/node_modules/@react-native/babel-preset/'],
+    // The preset's `fetch` is an empty mock. axios's Node build reaches the stand-in over real HTTP.
+    moduleNameMapper: {'^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs'},
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+};
+
+const nativeProjects = {displayName: 'Native projects', testMatch: NOT_PER_PLATFORM, modulePathIgnorePatterns: ['<rootDir>/(dist|bench|android|ios)/']};
+
+module.exports = {projects: [...['ios', 'android'].map(project), nativeProjects], testTimeout: 60_000};

@@ -1,0 +1,102 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
+import {DAY, phone, START} from 'tests/support/phone';
+import {button, flip, isOn, openDetail, press, refresh, tap, textOf, type} from 'tests/support/user';
+
+const openEditor = async sample => {
+  phone.store([sample]);
+  await phone.launch();
+  await openDetail();
+  await press('Marker');
+};
+
+const refreshAt = async latest => {
+  phone.standIn.script(sampleCell(0), endingAt(latest));
+  await refresh();
+};
+
+test('a new marker asks for permission at switch-on, offers background checks, and notifies once in front', async () => {
+  await openEditor({});
+  expect(screen.getByText(/150% of the recent median is 150 m³\/s.*has not reached it/)).toBeOnTheScreen();
+  expect(screen.getByText(/The forecast is not checked/)).toBeOnTheScreen();
+  await flip('Notify', true);
+  expect([phone.system.prompts, isOn('Notify')]).toEqual([1, true]);
+  await press('Turn on background checks');
+  await waitFor(() => expect([...phone.system.registered.values()]).toEqual([{minimumInterval: 720}]));
+  await press('Save');
+  expect(textOf(button('Marker'))).toBe('Marker Above 150% · notify on');
+
+  await refreshAt(155);
+  expect(phone.system.sent).toHaveLength(1);
+  expect(await phone.system.process.notificationHandler.handleNotification()).toMatchObject({shouldShowBanner: true});
+  phone.standIn.script(sampleCell(0), endingAt(158));
+  await phone.runTaskFromColdStart();
+  expect(phone.system.sent).toHaveLength(1);
+});
+
+test('a marker that is already passed says so, and stays silent until flow has gone back', async () => {
+  await openEditor({});
+  await type('Percent of median', ' 120% ');
+  await tap(screen.getByRole('radio', {name: 'Below'}));
+  expect(screen.getByText(/is already past it/)).toBeOnTheScreen();
+  await flip('Notify', true);
+  await press('Save');
+  expect(textOf(button('Marker'))).toBe('Marker Below 120% · notify on, but background checks are off');
+  await refreshAt(90);
+  expect(phone.system.sent).toEqual([]);
+  await refreshAt(121);
+  await refreshAt(120);
+  expect(phone.system.sent).toEqual([expect.objectContaining({title: expect.stringContaining('crossed below your 120% marker')})]);
+});
+
+test('a marker set on a stale cache treats the next refresh as its first evaluation', async () => {
+  phone.standIn.misbehave('drop', {times: 1});
+  await openEditor({reading: scriptedReading(endingAt(100), START - 3 * DAY)});
+  await flip('Notify', true);
+  await press('Save');
+  await refreshAt(200);
+  expect([phone.system.sent, phone.stored('watchpoint/w1').marker.lastSide]).toEqual([[], 'above']);
+});
+
+test('a bad percent names the range, and leaving asks before it is lost', async () => {
+  await openEditor({marker: sampleMarker({notify: false})});
+  await type('Percent of median', '1500');
+  await press('Save');
+  expect(screen.getByText('Enter a whole number from 50 to 500.')).toBeOnTheScreen();
+  await press('Back', 'Keep editing');
+  expect(screen.getByLabelText('Percent of median')).toHaveDisplayValue('1500');
+  await press('Back', 'Discard');
+  expect(textOf(button('Marker'))).toBe('Marker Above 150% · notify off');
+});
+
+test('a marker can be removed', async () => {
+  await openEditor({marker: sampleMarker()});
+  await press('Remove marker');
+  expect(await screen.findByText('Not set')).toBeOnTheScreen();
+});
+
+test('permission withdrawn in system settings shows on return to the front', async () => {
+  phone.system.permission = 'granted';
+  await openEditor({marker: sampleMarker()});
+  expect(isOn('Notify')).toBe(true);
+  phone.system.permission = 'denied';
+  await phone.setAppState('active');
+  expect(isOn('Notify')).toBe(false);
+  await press('Back');
+  expect(textOf(button('Marker'))).toBe('Marker Above 150% · notify blocked');
+  await press('Back');
+  expect(screen.getByText(/markers cannot notify you/)).toBeOnTheScreen();
+});
+
+test('tapping a notification opens its Detail, from a cold start and while running', async () => {
+  phone.store([{name: 'Mill weir'}, {name: 'Old ferry'}]);
+  phone.system.tapNotification('w2');
+  await phone.launch({waitFor: 'Context'});
+  expect(screen.getByRole('heading', {name: 'Old ferry'})).toBeOnTheScreen();
+  await press('Back');
+  await act(async () => phone.system.tapNotification('deleted'));
+  expect(screen.queryByTestId('context-card')).toBeNull();
+  await act(async () => phone.system.tapNotification('w2'));
+  expect(screen.getByRole('heading', {name: 'Old ferry'})).toBeOnTheScreen();
+});

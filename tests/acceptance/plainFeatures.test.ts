@@ -1,0 +1,154 @@
+import {screen, waitFor, within} from '@testing-library/react-native';
+import {Share} from 'react-native';
+
+import {days, endingAt, sampleMarker, scriptedReading} from 'tests/sampleData';
+import {DAY, phone, START} from 'tests/support/phone';
+import {button, confirm, flip, isOn, openDetail, openTab, press, textOf, type} from 'tests/support/user';
+
+describe('Note', () => {
+  beforeEach(async () => {
+    phone.store([{note: 'Old'}]);
+    await phone.launch();
+    await openDetail();
+    await press('Note');
+  });
+
+  test('saves on leaving, and shows in the preview', async () => {
+    await type('Private note', 'Gauge\n at the bridge');
+    await press('Back');
+    expect(textOf(button('Note'))).toBe('Note Gauge at the bridge');
+    expect(phone.stored('note/w1').text).toBe('Gauge\n at the bridge');
+  });
+
+  test('saves after a pause in typing, and can be emptied', async () => {
+    await type('Private note', '');
+    await waitFor(() => expect(phone.stored('note/w1').text).toBe(''));
+  });
+
+  test('saves at once when the app leaves the front', async () => {
+    await type('Private note', 'Half a thou');
+    await phone.setAppState('background');
+    expect(phone.stored('note/w1').text).toBe('Half a thou');
+  });
+
+  test('over 2000 characters it says so, cuts nothing, and asks before leaving', async () => {
+    await type('Private note', 'a'.repeat(2001));
+    expect(screen.getByText(/over 2000 characters, so it is not saved/)).toBeOnTheScreen();
+    await press('Back', 'Keep editing');
+    expect(screen.getByLabelText('Private note')).toHaveDisplayValue('a'.repeat(2001));
+    await press('Back', 'Discard');
+    expect(textOf(button('Note'))).toBe('Note Old');
+  });
+});
+
+describe('Compare', () => {
+  test('Detail adds and removes, filling the lowest free slot', async () => {
+    phone.store([{}, {compareSlot: 1}, {compareSlot: 3}]);
+    await phone.launch();
+    await openDetail();
+    await press('Add to compare');
+    expect(phone.stored('watchpoint/w1').compareSlot).toBe(2);
+    await press('Remove from compare');
+    expect(phone.stored('watchpoint/w1').compareSlot).toBeNull();
+  });
+
+  test('rivers of any size share one percent axis and one date axis, and one with no median says why', async () => {
+    const scaled = (size, fetchedAt = START) => scriptedReading({history: [...days(91, size), size * 2], median: days(30, size * 1.5)}, fetchedAt);
+    const readings = [scaled(2), scaled(20_000), scaled(50, START - 5 * DAY), scriptedReading({history: days(92, 0)}, START)];
+    phone.store(readings.map((reading, index) => ({reading, compareSlot: index + 1})));
+    phone.standIn.misbehave('drop');
+    await phone.launch();
+    await openTab('Compare');
+    const rows = screen.getAllByTestId('compare-row');
+    const [brook, river, older] = rows.slice(0, 3).map(row => within(row).getByTestId('plot-history', {includeHiddenElements: true}).props.d);
+    expect(brook).toBe(river);
+    expect(brook.match(/[ML]/g)).toHaveLength(30);
+    expect(parseFloat(older.slice(1))).toBeLessThan(parseFloat(brook.slice(1)));
+    expect(textOf(rows[0])).toMatch(/High relative.*Today 100% 0% 200% 19 Oct 22 Dec$/);
+    expect(textOf(rows[2])).toMatch(/stale.*Forecast from 18 Nov 100% 0% 200% 19 Oct 22 Dec$/);
+    expect(textOf(rows[3])).toContain('No percent to draw: the recent median is zero.');
+  });
+});
+
+test('a share sheet that fails says so', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity.'));
+  phone.store([{}]);
+  await phone.launch();
+  await openDetail();
+  await press('Share', 'Share');
+  expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
+});
+
+describe('Settings', () => {
+  const openSettings = async () => {
+    await phone.launch();
+    await openTab('Settings');
+  };
+
+  test('the task is registered only while the toggle is on, and the last run shows', async () => {
+    await openSettings();
+    expect([isOn('Background checks'), screen.queryAllByText('Last run: never').length]).toEqual([false, 1]);
+    await flip('Background checks', true);
+    await phone.settle();
+    await phone.runTaskFromColdStart();
+    await openSettings();
+    expect(screen.getByText(/^Last run: 2\d Nov, \d\d:\d\d$/)).toBeOnTheScreen();
+    await flip('Background checks', false);
+    await phone.settle();
+    expect(phone.system.registered.size).toBe(0);
+  });
+
+  test('a registration that the system lost is made again at start, and one that it refuses is reported', async () => {
+    phone.store([], {backgroundEnabled: true});
+    phone.system.ignoresRegistration = true;
+    await openSettings();
+    expect(screen.getByText(/The system did not accept the background task/)).toBeOnTheScreen();
+    phone.system.ignoresRegistration = false;
+    await openSettings();
+    expect(phone.system.registered.size).toBe(1);
+  });
+
+  test('where background tasks are restricted, the toggle is disabled and says why', async () => {
+    phone.system.isRestricted = true;
+    await openSettings();
+    expect(screen.getByText(/not available in a browser, Expo Go/)).toBeOnTheScreen();
+    const {disabled, enabled} = screen.getByRole('switch').props;
+    expect(disabled ?? !enabled).toBe(true);
+  });
+
+  test('"Delete all data" empties storage, unregisters the task and clears notifications', async () => {
+    phone.store([{note: 'Gate code', marker: sampleMarker(), reading: scriptedReading(endingAt(100), START)}], {backgroundEnabled: true});
+    phone.storeRaw({'sample/watchpoint/damaged': '{'});
+    phone.system.tray.set('w1', {});
+    await openSettings();
+    await confirm('Delete all data');
+    expect([phone.system.storage.size, phone.system.registered.size, phone.system.tray.size, isOn('Background checks')]).toEqual([0, 0, 0, false]);
+    await openTab('Watchline');
+    expect(screen.getByText('No watchpoints yet')).toBeOnTheScreen();
+  });
+
+  test('About gives the limitations, the credits and what is sent', async () => {
+    await openSettings();
+    await press('About and limitations');
+    [/not an official gauge/, /search text.*coordinates.*IP address.*90 days/, /GloFAS, Copernicus.*GeoNames.*CC BY 4\.0/].forEach(words =>
+      expect(screen.getByText(words)).toBeOnTheScreen(),
+    );
+  });
+});
+
+test('an error while drawing shows an error screen, and Retry brings the app back with its data', async () => {
+  phone.store([{}]);
+  await phone.launch();
+  const spies = [
+    jest.spyOn(console, 'error').mockImplementation(() => undefined),
+    jest.spyOn(phone.module('content/bands'), 'explainBand').mockImplementation(() => {
+      throw new Error('A bug.');
+    }),
+  ];
+  await openDetail();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  spies.forEach(spy => spy.mockRestore());
+  await press('Retry');
+  await phone.settle();
+  expect(textOf('watchpoint-row')).toContain('Reach 1');
+});

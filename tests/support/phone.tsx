@@ -1,0 +1,132 @@
+import {act, cleanupAsync, configure, screen, render} from '@testing-library/react-native';
+import {AppState} from 'react-native';
+
+import {dependencies} from 'package.json';
+import {sampleStorage} from 'tests/sampleData';
+import {StandIn} from 'tests/standIn/server';
+import {FakeSystem} from 'tests/support/FakeSystem';
+
+configure({asyncUtilTimeout: 10_000});
+
+export const START = Date.parse('2026-11-23T14:05:00Z');
+export const HOUR = 3_600_000;
+export const DAY = 24 * HOUR;
+
+// Loaded once and shared by every launch, so that a restart reloads only the app's own modules.
+const SHARED_LIBRARIES = [
+  'react/jsx-runtime',
+  'react/jsx-dev-runtime',
+  '@expo/vector-icons/Ionicons',
+  ...Object.keys(dependencies).filter(name => /^(react$|react-native(?!-web)|@react-navigation|@shopify|@tanstack|expo$|axios|zod|d3-)/.test(name)),
+];
+// React Native's exports are getters that require afresh, so each is fixed at its first use.
+const reactNative = require('react-native');
+Object.entries(Object.getOwnPropertyDescriptors(reactNative)).forEach(([name, {get}]) => {
+  let value;
+  void (get && Object.defineProperty(reactNative, name, {get: () => (value ??= get())}));
+});
+SHARED_LIBRARIES.forEach(name => {
+  const library = require(name);
+  jest.doMock(name, () => library);
+});
+
+let appStateListeners;
+
+/** One test's phone: the real app, with only its native modules replaced, talking HTTP to the stand-in. */
+export const phone = {
+  system: null,
+  standIn: null,
+  /** What the phone's clock is wrong by. */
+  clockError: 0,
+  elapsed: 0,
+  /** Requires one of the app's modules, as the running process has it. */
+  module: null,
+
+  /** The demo's storage prefix applies, since the app is pointed at the stand-in. */
+  store(samples, settings) {
+    this.storeRaw(sampleStorage(samples, settings));
+  },
+
+  storeRaw(entries) {
+    Object.entries(entries).forEach(([key, text]) => this.system.storage.set(key.replace(/^river\//, 'sample/'), text));
+  },
+
+  stored(key) {
+    const text = this.system.storage.get(`sample/${key}`);
+    return text && JSON.parse(text);
+  },
+
+  floodRequests() {
+    return this.standIn.requests.filter(url => url.pathname === '/v1/flood');
+  },
+
+  /** Kills any running process and starts a new one. It has no UI, and only what a test requires is loaded. */
+  async boot(replacements = {}) {
+    await cleanupAsync();
+    appStateListeners = new Set();
+    jest.resetModules();
+    Object.entries({...this.system.startProcess(), ...replacements}).forEach(([name, module]) => jest.doMock(name, () => module));
+    this.module = require;
+  },
+
+  async launch({appState = 'active', waitFor = 'Watchline'} = {}) {
+    await this.boot();
+    AppState.currentState = appState;
+    require('index');
+    const {App} = require('App');
+    render(<App />);
+    await screen.findAllByText(waitFor);
+    await this.settle();
+  },
+
+  /** Waits until no refresh is running and every write has landed. */
+  async settle() {
+    const {useRefreshProgress} = require('store/refresh');
+    do {
+      await act(() => new Promise(resolve => setTimeout(resolve, 10)));
+    } while (useRefreshProgress.getState().activeRuns > 0);
+  },
+
+  async setAppState(state) {
+    AppState.currentState = state;
+    await act(async () => [...appStateListeners].forEach(listener => listener(state)));
+  },
+
+  /** Starts the process as the system would for a background run, and calls what the entry file defined as the task. */
+  async runTaskFromColdStart() {
+    await this.boot();
+    require('index');
+    return this.runTask();
+  },
+
+  runTask() {
+    const [name] = this.system.registered.keys();
+    return this.system.process.tasks.get(name)();
+  },
+
+  /** Turns on background checks as the Settings toggle does. */
+  async enableBackgroundChecks() {
+    await this.boot();
+    await require('background/registration').setBackgroundChecks(true);
+  },
+};
+
+beforeEach(async () => {
+  const startedAt = performance.now();
+  Object.assign(phone, {system: new FakeSystem(), standIn: await new StandIn().start(), clockError: 0, elapsed: 0});
+  phone.standIn.clock = () => Math.round(START + phone.elapsed + performance.now() - startedAt);
+  jest.spyOn(Date, 'now').mockImplementation(() => phone.standIn.clock() + phone.clockError);
+  AppState.addEventListener = (_, listener) => {
+    const listeners = appStateListeners;
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  };
+  process.env.EXPO_PUBLIC_STAND_IN_URL = phone.standIn.url;
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  jest.dontMock('device/notifications');
+  phone.system.kill();
+  await phone.standIn.stop();
+});
