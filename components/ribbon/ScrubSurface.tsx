@@ -53,7 +53,8 @@ export const ScrubSurface = ({selection, frame: {width, height}, stops, readouts
       .onEnd(release);
     // A slow press still counts as a tap.
     const tap = Gesture.Tap().withTestId('ribbon-tap').maxDistance(SCROLL_AFTER).maxDuration(10_000).onStart(follow).onEnd(release);
-    return Gesture.Race(drag, tap);
+    // Each handler measures the view at every move. Tap goes first, or it would force a layout of the text that the drag just changed.
+    return Gesture.Race(tap, drag);
   }, [selection, cursorIndex, width, dayCount]);
 
   const onAction = useCallback(({nativeEvent}: AccessibilityActionEvent) => stepBy(selection, nativeEvent.actionName === 'increment' ? 1 : -1, dayCount), [selection, dayCount]);
