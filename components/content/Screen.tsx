@@ -4,6 +4,7 @@ import {KeyboardAvoidingView, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from 'components/content/IconButton';
+import {ListFrame} from 'components/content/ListFrame';
 import {Column, Row, Text} from 'components/core';
 import {SAMPLE_DATA} from 'content/limitations';
 import {useContentSize} from 'hooks/useContentSize';
@@ -61,7 +62,7 @@ export const Screen = ({title, isTab = false, left = isTab ? null : <BackButton 
       )}
       {isList ? (
         <Column grow style={[styles.column, {paddingBottom}]}>
-          {children}
+          <ListFrame>{children}</ListFrame>
         </Column>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" directionalLockEnabled contentContainerStyle={[styles.column, styles.cards, {paddingBottom}]}>
