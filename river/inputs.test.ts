@@ -13,6 +13,11 @@ test.each(['Bad Säckingen', ' Bad  Säckingen ', 'Bad\u00a0Säckingen', '\ufeff
   },
 );
 
+test('a query reads the same from a keyboard with smart punctuation, while a name keeps it', () => {
+  expect(['Coeur d’Alene', 'Stratford–upon–Avon', 'Bonn， Germany'].map(typed => read(querySchema, typed))).toEqual(["Coeur d'Alene", 'Stratford-upon-Avon', 'Bonn, Germany']);
+  expect(read(nameFormSchema, {name: 'Anna’s weir'})).toEqual({name: 'Anna’s weir'});
+});
+
 test('a query has 2–100 characters once tidied', () => {
   expect(read(querySchema, ' a  ')).toBe('Type at least 2 characters.');
   expect(read(querySchema, `  ${'a'.repeat(100)}  `)).toHaveLength(100);

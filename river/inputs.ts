@@ -2,13 +2,14 @@ import {z} from 'zod';
 
 import {MAX_NAME_LENGTH, QUERY_LENGTH} from 'river/places';
 import {MARKER_RANGE, sideSchema} from 'types/records';
-import {fitsIn, tidyLine} from 'utils/text';
+import {fitsIn, plainPunctuation, tidyLine} from 'utils/text';
 
 export const MAX_NOTE_LENGTH = 2000;
 
 const lineSchema = z.string().transform(tidyLine);
 
 export const querySchema = lineSchema
+  .transform(plainPunctuation)
   .refine(query => !fitsIn(query, QUERY_LENGTH.min - 1), `Type at least ${QUERY_LENGTH.min} characters.`)
   .refine(query => fitsIn(query, QUERY_LENGTH.max), `That search is too long. Use at most ${QUERY_LENGTH.max} characters.`);
 
@@ -23,8 +24,8 @@ export const noteFormSchema = z.object({
 });
 
 export const markerPercentSchema = lineSchema
-  // NFKC turns the full-width digits of East Asian keyboards into plain ones.
-  .transform(text => Number(/^(\d+) ?%?$/.exec(text.normalize('NFKC'))?.[1]))
+  .transform(plainPunctuation)
+  .transform(text => Number(/^(\d+) ?%?$/.exec(text)?.[1]))
   .refine(pct => pct >= MARKER_RANGE.min && pct <= MARKER_RANGE.max, `Enter a whole number from ${MARKER_RANGE.min} to ${MARKER_RANGE.max}.`);
 
 export const markerFormSchema = z.object({pct: markerPercentSchema, direction: sideSchema, notify: z.boolean()});

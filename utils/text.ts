@@ -9,6 +9,13 @@ const MAX_UNITS_PER_CHARACTER = 16;
 /** One line as it was meant: composed accents, single spaces, nothing invisible. */
 export const tidyLine = (text: string): string => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 
+/** Undoes what keyboards substitute: curly apostrophes, long dashes, and full-width digits and commas. */
+export const plainPunctuation = (text: string): string =>
+  text
+    .replace(/[‘’´`]/g, "'")
+    .replace(/[‐-—]/g, '-')
+    .normalize('NFKC');
+
 /** Characters as a reader counts them, so a flag or a family emoji is one. */
 export const countCharacters = (text: string): number => countGraphemes(text);
 
