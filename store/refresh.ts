@@ -61,8 +61,11 @@ const requestBatch = async (batch: Watchpoint[], signal: AbortSignal): Promise<R
 const takeTurn = async (run: Run): Promise<number> => {
   const {signal} = run.controller;
   const batch = nextBatch(run);
+  if (batch.length === 0 || signal.aborted) {
+    return 0;
+  }
   const delay = quotaDelay(batch.length * CELL_COST.full);
-  if (batch.length === 0 || signal.aborted || delay > 0) {
+  if (delay > 0) {
     return delay;
   }
   const results = await requestBatch(batch, signal);

@@ -4,8 +4,25 @@ import {failedSeries, freshSeries} from 'store/series';
 import {useStore} from 'store/state';
 import {inWriteQueue, putSeries, putWatchpoint} from 'store/storage';
 import {FailureKind} from 'types/failure';
+import {Series, Watchpoint} from 'types/records';
+import {Point, Reading} from 'types/river';
 
 export type RefreshResult = CellReading | FailureKind;
+
+const storeReading = async (watchpoint: Watchpoint, cell: Point, reading: Reading): Promise<void> => {
+  const updated = afterReply(watchpoint, cell, reading.context);
+  // The marker goes first: a kill in between then costs one fetch, and never a crossing.
+  if (updated !== watchpoint) {
+    await putWatchpoint(updated);
+  }
+  await putSeries(watchpoint.id, freshSeries(reading));
+};
+
+const storeFailure = (id: string, previous: Series | undefined, kind: FailureKind): Promise<void> => {
+  const failed = failedSeries(previous, kind, Date.now());
+  // If storage refuses this too, the failure must still show.
+  return putSeries(id, failed).catch(() => useStore.setState(({series}) => ({series: {...series, [id]: failed}})));
+};
 
 /** Stores one watchpoint's result against its present state, so an edit or a delete made during the request stands. */
 export const storeResult = (id: string, result: RefreshResult): Promise<void> =>
@@ -14,20 +31,11 @@ export const storeResult = (id: string, result: RefreshResult): Promise<void> =>
     if (!watchpoint) {
       return;
     }
-    const failure = typeof result === 'string' ? result : result.reading ? null : 'no_river';
-    try {
-      if (typeof result !== 'string' && result.reading) {
-        const updated = afterReply(watchpoint, result.cell, result.reading.context);
-        // The marker goes first: a kill in between then costs one fetch, and never a crossing.
-        if (updated !== watchpoint) {
-          await putWatchpoint(updated);
-        }
-        await putSeries(id, freshSeries(result.reading));
-      } else {
-        await putSeries(id, failedSeries(series[id], failure ?? 'no_river', Date.now()));
-      }
-    } catch {
-      // Storage is refusing writes, so this failure can only be kept in memory.
-      useStore.setState({series: {...series, [id]: failedSeries(series[id], failure ?? 'not_stored', Date.now())}});
+    if (typeof result === 'string') {
+      await storeFailure(id, series[id], result);
+    } else if (result.reading) {
+      await storeReading(watchpoint, result.cell, result.reading).catch(() => storeFailure(id, series[id], 'not_stored'));
+    } else {
+      await storeFailure(id, series[id], 'no_river');
     }
   });

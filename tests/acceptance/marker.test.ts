@@ -100,3 +100,14 @@ test('tapping a notification opens its Detail, from a cold start and while runni
   await act(async () => phone.system.tapNotification('w2'));
   expect(screen.getByRole('heading', {name: 'Old ferry'})).toBeOnTheScreen();
 });
+
+test('tapping a notification while a note is being typed saves the note', async () => {
+  phone.store([{name: 'Mill weir'}, {name: 'Old ferry'}]);
+  await phone.launch();
+  await openDetail();
+  await press('Note');
+  await type('Private note', 'Half a thought');
+  await act(async () => phone.system.tapNotification('w2'));
+  expect(await screen.findByRole('heading', {name: 'Old ferry'})).toBeOnTheScreen();
+  expect([phone.stored('note/w1').text, phone.stored('note/w2')]).toEqual(['Half a thought', undefined]);
+});

@@ -35,7 +35,8 @@ export const Navigator = () => {
   const onReady = useCallback(() => setIsReady(true), []);
 
   useEffect(() => {
-    const openDetail = (id: string) => useStore.getState().watchpoints[id] && navigation.navigate('Detail', {id});
+    // Popping back to an open Detail closes its editors, so two can never hold the same note.
+    const openDetail = (id: string) => useStore.getState().watchpoints[id] && navigation.navigate('Detail', {id}, {pop: true});
     return isReady ? notifications.onTap(openDetail) : undefined;
   }, [isReady, navigation]);
 
