@@ -28,6 +28,8 @@ export type TextVariant = keyof typeof typeScale;
 /** Text follows the system's size up to this multiple. */
 export const MAX_FONT_SCALE = 2;
 
-/** A generous estimate for Lato, for laying out text before it can be measured. */
+const countOf = (pattern: RegExp, text: string): number => text.match(pattern)?.length ?? 0;
+
+/** A slightly generous estimate for Lato, for laying out text before it can be measured. */
 export const estimateTextWidth = (text: string, variant: TextVariant, fontScale: number): number =>
-  (text.length + (text.match(/\d/g)?.length ?? 0) * 0.2 + 1) * 0.49 * typeScale[variant].fontSize * fontScale;
+  (text.length * 0.49 + countOf(/\d/g, text) * 0.1 + countOf(/%/g, text) * 0.35) * typeScale[variant].fontSize * fontScale;

@@ -9,7 +9,8 @@ const GUTTER_GAP = 4;
 
 export const tickText = format(',~f');
 
-export const gutterWidth = (labels: string[], fontScale: number): number => Math.ceil(Math.max(...labels.map(label => estimateTextWidth(label, 'caption', fontScale))));
+export const gutterWidth = (labels: string[], fontScale: number): number =>
+  Math.ceil(Math.max(...labels.map(label => estimateTextWidth(label, 'caption', fontScale)))) + 2 * GUTTER_GAP;
 
 interface ValueAxisProps {
   frame: Frame;
@@ -44,7 +45,7 @@ interface LabelStripProps {
 export const LabelStrip = ({labels, width, fontScale, variant = 'caption'}: LabelStripProps) => (
   <View style={{width, height: typeScale[variant].lineHeight * fontScale}}>
     {labels.map(({text, x}) => {
-      const labelWidth = estimateTextWidth(text, variant, fontScale) + 4 * fontScale;
+      const labelWidth = estimateTextWidth(text, variant, fontScale) + 10 * fontScale;
       return (
         <Text
           key={text}

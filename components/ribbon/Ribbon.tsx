@@ -32,7 +32,7 @@ const layOut = (timeline: Timeline, reference: number | null, width: number, fon
     const value = plottedValue(day);
     return {x: frame.x(day.date), y: value === null ? null : frame.y(value)};
   });
-  return {gutter, frame, stops, shapes: traceShapes(timeline, frame), dateTicks: chooseDateTicks(timeline, frame, estimateTextWidth('28 Nov', 'caption', fontScale) * 1.3)};
+  return {gutter, frame, stops, shapes: traceShapes(timeline, frame), dateTicks: chooseDateTicks(timeline, frame, estimateTextWidth('28 Nov', 'caption', fontScale) * 1.35)};
 };
 
 /** Starts on the latest value. A day that the user chose stays chosen through a refresh or a change of span, or else the nearest does. */

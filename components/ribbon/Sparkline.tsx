@@ -26,7 +26,7 @@ export const Sparkline = ({timeline, board, today}: Props) => {
   const {width, fontScale} = useContentSize();
   const {gutter, frame, shapes} = useMemo(() => {
     const request = {timelines: board, reference: MEDIAN_PERCENT, width, height: HEIGHT * fontScale};
-    const gutter = gutterWidth([`${tickText(fitFrame(request).ticks.at(-1) ?? 0)}%%`], fontScale);
+    const gutter = gutterWidth([`${tickText(fitFrame(request).ticks.at(-1) ?? 0)}%`], fontScale);
     const frame = fitFrame({...request, width: width - gutter});
     return {gutter, frame, shapes: traceShapes(timeline, frame)};
   }, [timeline, board, width, fontScale]);

@@ -26,6 +26,17 @@ const layoutFaults = page =>
 // Every screen also lands in test-results/ as a picture, to be looked at.
 const photograph = (page, name) => page.screenshot({path: test.info().outputPath(`${name.replace(/\W+/g, '-')}.png`)});
 
+/** The readout and the plot share the screen, and a forecast day's longer text moves neither. */
+const expectRibbonUsable = async (phone, viewport) => {
+  await phone.byId('ribbon-readout').evaluate(readout => readout.scrollIntoView());
+  const before = await phone.byId('ribbon').boundingBox();
+  await phone.page.getByRole('slider').press('ArrowRight');
+  await expect(phone.byId('ribbon-readout')).toContainText('p25');
+  await photograph(phone.page, 'Ribbon');
+  expect(await phone.byId('ribbon').boundingBox()).toEqual(before);
+  expect(before.y + before.height).toBeLessThanOrEqual(viewport.height);
+};
+
 test('a tour contacts only the two Open-Meteo hosts, and sends no name or note', async ({phone, page}) => {
   const sent = [];
   page.on('request', request => sent.push(decodeURIComponent(JSON.stringify([request.url(), request.headers(), request.postData()]))));
@@ -66,6 +77,9 @@ for (const [device, viewport, hasLargeText] of [
     await tour(phone, async name => {
       await photograph(page, name);
       expect.soft(await layoutFaults(page), name).toEqual([]);
+      if (name === 'Detail') {
+        await expectRibbonUsable(phone, viewport);
+      }
     });
   });
 }
