@@ -1,5 +1,18 @@
 // Published as ES modules only, or with their source as the React Native entry.
-const UNTRANSPILED = ['react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@shopify/flash-list', 'd3-', 'internmap', 'nanoid'];
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+  'nanoid',
+  'p-limit',
+  'yocto-queue',
+];
 
 const NOT_PER_PLATFORM = ['<rootDir>/tests/prebuild.test.ts'];
 

@@ -1,6 +1,6 @@
-import {Mutex} from 'async-mutex';
 import {BackgroundTaskStatus, getStatusAsync, registerTaskAsync, unregisterTaskAsync} from 'expo-background-task';
 import {isTaskRegisteredAsync} from 'expo-task-manager';
+import pLimit from 'p-limit';
 import {create} from 'zustand';
 
 import {TASK_NAME} from 'background/task';
@@ -15,7 +15,7 @@ export type Registration = 'unknown' | 'in_step' | 'restricted' | 'refused';
 
 export const useRegistration = create<Registration>(() => 'unknown');
 
-const changing = new Mutex();
+const changing = pLimit(1);
 
 const matchToggle = async (): Promise<Registration> => {
   if ((await getStatusAsync()) === BackgroundTaskStatus.Restricted) {
@@ -30,7 +30,7 @@ const matchToggle = async (): Promise<Registration> => {
 };
 
 /** Registers or unregisters the task to match the stored toggle. Call it only once the store has loaded. */
-export const reconcileRegistration = (): Promise<void> => changing.runExclusive(async () => useRegistration.setState(await matchToggle().catch(() => 'refused' as const), true));
+export const reconcileRegistration = (): Promise<void> => changing(async () => useRegistration.setState(await matchToggle().catch(() => 'refused' as const), true));
 
 export const setBackgroundChecks = async (isEnabled: boolean): Promise<void> => {
   await storeBackgroundEnabled(isEnabled);

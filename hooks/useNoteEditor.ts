@@ -13,23 +13,25 @@ const TYPING_PAUSE_MS = 800;
 
 /** Saves after a pause in typing, on leaving the screen, and when the app leaves the front. */
 export const useNoteEditor = (id: string) => {
-  const storedText = useStore(state => state.notes[id]?.text ?? '');
+  // What this editor last stored, so that an untouched one never writes over a note changed in another browser tab.
+  const [storedText, setStoredText] = useState(() => useStore.getState().notes[id]?.text ?? '');
   const {control, getValues} = useForm({resolver: zodResolver(noteFormSchema), mode: 'onChange', defaultValues: {text: storedText}});
   const text = useWatch({control, name: 'text'});
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
 
   const save = useCallback(async () => {
     const note = noteFormSchema.safeParse(getValues()).data;
-    if (!note) {
-      return false;
+    if (!note || note.text === storedText) {
+      return note !== undefined;
     }
     const isSaved = await saveNote(id, note.text).then(
       () => true,
       () => false,
     );
     setHasWriteFailed(!isSaved);
+    setStoredText(before => (isSaved ? note.text : before));
     return isSaved;
-  }, [getValues, id]);
+  }, [getValues, id, storedText]);
 
   useAfterPause(text, TYPING_PAUSE_MS, save);
 

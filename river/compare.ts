@@ -4,7 +4,7 @@ import {aroundDivider} from 'river/timeline';
 import {COMPARE_SLOTS, Watchpoint} from 'types/records';
 import {Reading, Timeline} from 'types/river';
 
-export const COMPARE_HISTORY_DAYS = 30;
+const COMPARE_HISTORY_DAYS = 30;
 
 export const lowestFreeSlot = (watchpoints: Watchpoint[]): number | null => COMPARE_SLOTS.find(slot => watchpoints.every(({compareSlot}) => compareSlot !== slot)) ?? null;
 

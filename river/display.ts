@@ -13,7 +13,7 @@ const tenths = numberFormat(',.1f');
 const hundredths = numberFormat(',.2f');
 
 /** The bounds sit where rounding reaches 100 and 10, so 99.96 reads 100 and not 100.0. */
-export const flowNumber = (flow: number): string => (flow >= 99.95 ? whole(flow) : flow >= 9.995 ? tenths(flow) : hundredths(flow));
+const flowNumber = (flow: number): string => (flow >= 99.95 ? whole(flow) : flow >= 9.995 ? tenths(flow) : hundredths(flow));
 
 export const flowText = (flow: number): string => `${flowNumber(flow)} ${FLOW_UNIT}`;
 

@@ -1,4 +1,4 @@
-import {Mutex} from 'async-mutex';
+import pLimit from 'p-limit';
 
 import {SAMPLE_DATA} from 'content/limitations';
 import {announceCrossing} from 'content/marker';
@@ -7,7 +7,7 @@ import {IS_SAMPLE} from 'network/hosts';
 import {useStore} from 'store/state';
 import {editWatchpoint} from 'store/watchpoints';
 
-const announcing = new Mutex();
+const announcing = pLimit(1);
 
 const announce = async (id: string): Promise<void> => {
   // Without permission the call would resolve and show nothing. The crossing is dropped, or it would surface weeks later.
@@ -34,7 +34,7 @@ const announce = async (id: string): Promise<void> => {
  * and a repeat replaces the first notification, because both carry the watchpoint's id.
  */
 export const announcePendingCrossings = (): Promise<void> =>
-  announcing.runExclusive(async () => {
+  announcing(async () => {
     for (const {id, marker} of Object.values(useStore.getState().watchpoints)) {
       if (marker?.pending) {
         await announce(id).catch(() => undefined);

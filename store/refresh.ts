@@ -1,5 +1,5 @@
-import {Mutex} from 'async-mutex';
 import {sort} from 'd3-array';
+import pLimit from 'p-limit';
 import {create} from 'zustand';
 
 import {fetchCells} from 'network/flood';
@@ -37,7 +37,7 @@ interface RefreshProgress {
 export const useRefreshProgress = create<RefreshProgress>(() => ({activeRuns: 0, pausedRuns: 0, unreached: 0}));
 
 const runs = new Set<Run>();
-const oneRequest = new Mutex();
+const oneRequest = pLimit(1);
 
 const nextBatch = ({waiting, alone}: Run): Watchpoint[] => {
   const {watchpoints} = useStore.getState();
@@ -123,7 +123,7 @@ export const refresh = async (choose: (queue: Watchpoint[]) => Watchpoint[], con
   useRefreshProgress.setState({activeRuns: runs.size, unreached: 0});
   try {
     while (!controller.signal.aborted && nextBatch(run).length > 0) {
-      const delay = await oneRequest.runExclusive(() => takeTurn(run));
+      const delay = await oneRequest(() => takeTurn(run));
       await announcePendingCrossings();
       if (delay > 0 && !controller.signal.aborted) {
         await pause(delay, controller.signal);

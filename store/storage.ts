@@ -1,11 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {Mutex} from 'async-mutex';
+import pLimit from 'p-limit';
 
+import {onWriteElsewhere} from 'device/otherWindows';
 import {decodeRecords, encodeRecord, isOurKey, recordKey, SETTINGS_KEY} from 'store/records';
 import {StoredData, StoreState, useStore} from 'store/state';
 import {Series, Settings, Watchpoint} from 'types/records';
 
-const queue = new Mutex();
+const queue = pLimit(1);
+
+// Writing from an outdated copy would undo what another browser tab has saved.
+let isOutdated = false;
+onWriteElsewhere(() => (isOutdated = true));
 
 export const listOurKeys = async (): Promise<string[]> => (await AsyncStorage.getAllKeys()).filter(isOurKey);
 
@@ -22,7 +27,8 @@ const readEverything = async (): Promise<Partial<StoreState>> => {
 };
 
 const loadIfNeeded = async (): Promise<boolean> => {
-  if (useStore.getState().load !== 'ready') {
+  if (useStore.getState().load !== 'ready' || isOutdated) {
+    isOutdated = false;
     // A locked iPhone can refuse a read, which must never pass for an empty app.
     useStore.setState(await readEverything().catch(() => ({load: 'unreadable' as const})));
   }
@@ -30,11 +36,11 @@ const loadIfNeeded = async (): Promise<boolean> => {
 };
 
 /** Loads once, and tries again on each call after a failure. Says whether the data is ready. */
-export const loadStore = (): Promise<boolean> => queue.runExclusive(loadIfNeeded);
+export const loadStore = (): Promise<boolean> => queue(loadIfNeeded);
 
 /** Every write runs here, one at a time, after loading, and sees the data that the writes before it left. */
 export const inWriteQueue = <Result>(write: (data: StoredData) => Promise<Result>): Promise<Result> =>
-  queue.runExclusive(async () => {
+  queue(async () => {
     if (!(await loadIfNeeded())) {
       throw new Error('Stored data has not loaded.');
     }

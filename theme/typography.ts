@@ -5,7 +5,7 @@ import {TextStyle} from 'react-native';
 
 export const fontFiles = {Lato_400Regular, Lato_700Bold, Lato_900Black};
 
-export const fontFamilies = {regular: 'Lato_400Regular', bold: 'Lato_700Bold', heavy: 'Lato_900Black'} satisfies Record<string, keyof typeof fontFiles>;
+const fontFamilies = {regular: 'Lato_400Regular', bold: 'Lato_700Bold', heavy: 'Lato_900Black'} satisfies Record<string, keyof typeof fontFiles>;
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({fontFamily, fontSize, lineHeight});
 

@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 
 import {NOW, test} from 'tests/browser/fixtures';
+import {BrowserPhone} from 'tests/browserPhone';
 import {endingAt, sampleCell, sampleStorage, scriptedReading} from 'tests/sampleData';
 
 const reading = scriptedReading(endingAt(100), NOW);
@@ -38,4 +39,26 @@ test('a list of 200 mounts only a screenful, and keeps its place behind Detail',
   await phone.press('Add to compare', 'Back');
   await expect.poll(() => row.boundingBox()).toEqual(before);
   expect(await page.getByTestId('watchpoint-row').count()).toBeLessThan(30);
+});
+
+test('an older tab does not undo what a newer one saved', async ({phone, page, context}) => {
+  await phone.open(sampleStorage([{reading, note: 'Old note'}]));
+  await phone.openDetail();
+  await phone.press('Note');
+
+  const other = new BrowserPhone(await context.newPage());
+  await other.page.goto(page.url());
+  await other.openDetail();
+  await other.press('Edit name');
+  await other.field('Name').fill('Mill weir');
+  await other.press('Save', 'Note');
+  await other.field('Private note').fill('New note');
+  await other.press('Back');
+
+  await phone.press('Back', 'Add to compare');
+  await expect(phone.button('Remove from compare')).toBeVisible();
+  await page.reload();
+  await phone.openDetail();
+  await expect(page.getByRole('heading', {name: 'Mill weir'})).toBeVisible();
+  await expect(phone.button('Note')).toContainText('New note');
 });

@@ -1,9 +1,9 @@
-import {Mutex} from 'async-mutex';
 import {sum} from 'd3-array';
 import {once} from 'node:events';
 import {createServer, ServerResponse} from 'node:http';
 import {AddressInfo} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
+import pLimit from 'p-limit';
 
 import {answerFlood, cellFor, costOf} from 'tests/standIn/floodApi';
 import {answerSearch} from 'tests/standIn/geocodingApi';
@@ -37,7 +37,7 @@ export class StandIn {
   private faults: ({fault: Fault} & Required<FaultScope>)[] = [];
   private spent: {at: number; cost: number}[] = [];
   private outstanding = 0;
-  private readonly oneAtATime = new Mutex();
+  private readonly oneAtATime = pLimit(1);
   private readonly server = createServer((request, response) => void this.serve(new URL(request.url ?? '/', this.url), response));
 
   async start(port = 0): Promise<this> {
@@ -117,7 +117,7 @@ export class StandIn {
     this.spent.push({at: performance.now(), cost});
     this.outstanding += 1;
     this.mostOutstanding = Math.max(this.mostOutstanding, this.outstanding);
-    await this.oneAtATime.runExclusive(() => answer(() => answerFlood(url.searchParams, {now: this.clock(), scripted: this.scripted})));
+    await this.oneAtATime(() => answer(() => answerFlood(url.searchParams, {now: this.clock(), scripted: this.scripted})));
     this.outstanding -= 1;
   }
 }
