@@ -2,7 +2,7 @@ import {UNCERTAINTY} from 'content/limitations';
 import {percentOfMedian} from 'river/context';
 import {dayText, flowText, percentText, rangeText, weekdayText} from 'river/display';
 import {MarkerLevel} from 'river/marker';
-import {plottedValue} from 'river/timeline';
+import {hasRange, hasValue, plottedValue} from 'river/timeline';
 import {DayValue, IsoDate} from 'types/river';
 
 export interface DayReadout {
@@ -35,8 +35,8 @@ export const describeDay = (day: DayValue, median: number | null, marker?: Marke
 export const describeDivider = (forecastStart: IsoDate, today: IsoDate): string => (forecastStart === today ? 'Today' : `Forecast from ${dayText(forecastStart)}`);
 
 export const describeUncertainty = (forecast: DayValue[]): string => {
-  const hasMedian = forecast.some(day => day.median !== null);
-  if (forecast.every(day => day.p25 === null)) {
+  const hasMedian = forecast.some(hasValue);
+  if (!forecast.some(hasRange)) {
     return hasMedian
       ? 'The forecast range (p25–p75) is unavailable, so the line looks surer than it is. The later weeks are much less certain.'
       : 'The forecast median and its range (p25–p75) are unavailable for this cell.';

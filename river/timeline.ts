@@ -54,4 +54,8 @@ export const columnsFromTimeline = ({forecastStart, days}: Timeline): DayColumns
 /** History shows the control run and the forecast shows the median of all runs. Neither stands in for the other. */
 export const plottedValue = (day: DayValue): number | null => (day.kind === 'history' ? day.discharge : day.median);
 
+export const hasValue = (day: DayValue): boolean => plottedValue(day) !== null;
+
+export const hasRange = (day: DayValue): boolean => day.p25 !== null && day.p75 !== null;
+
 export const dayOn = ({days}: Timeline, date: IsoDate): DayValue | undefined => days.find(day => day.date === date);

@@ -35,7 +35,7 @@ const loadIfNeeded = async (): Promise<boolean> => {
   return useStore.getState().load === 'ready';
 };
 
-/** Loads once, and tries again on each call after a failure. Says whether the data is ready. */
+/** Loads once, and again after a failure or another tab's write. Says whether the data is ready. */
 export const loadStore = (): Promise<boolean> => queue(loadIfNeeded);
 
 /** Every write runs here, one at a time, after loading, and sees the data that the writes before it left. */

@@ -1,9 +1,9 @@
-import {max} from 'd3-array';
+import {max, min, pairs} from 'd3-array';
 import {scaleLinear} from 'd3-scale';
 import {area, line} from 'd3-shape';
 
 import {daysBetween} from 'river/days';
-import {plottedValue} from 'river/timeline';
+import {forecastOf, hasRange, hasValue, historyOf, plottedValue} from 'river/timeline';
 import {DayValue, IsoDate, Timeline} from 'types/river';
 
 /** Room around the data, so that a dot on an edge is drawn whole. */
@@ -61,13 +61,10 @@ const isLone = <Item>(items: Item[], index: number, isKnown: (item: Item) => boo
   return known(index) && !known(index - 1) && !known(index + 1);
 };
 
-const hasValue = (day: DayValue) => plottedValue(day) !== null;
-const hasRange = (day: DayValue) => day.p25 !== null && day.p75 !== null;
-
 /** Straight segments through every day: a curve would invent peaks. Lines break at missing days. */
-export const traceShapes = ({days, forecastStart}: Timeline, {x, y, width}: Frame): Shapes => {
-  const history = days.filter(day => day.kind === 'history');
-  const forecast = days.filter(day => day.kind === 'forecast');
+export const traceShapes = (timeline: Timeline, {x, y, width}: Frame): Shapes => {
+  const history = historyOf(timeline);
+  const forecast = forecastOf(timeline);
   const dayX = (day: DayValue) => x(day.date);
   const valueY = (day: DayValue) => y(plottedValue(day) ?? 0);
   const lowY = (day: DayValue) => y(day.p25 ?? 0);
@@ -83,7 +80,7 @@ export const traceShapes = ({days, forecastStart}: Timeline, {x, y, width}: Fram
       .filter((_, index) => isLone(forecast, index, hasRange))
       .map(day => `M${dayX(day)},${lowY(day)}V${highY(day)}`)
       .join(''),
-    dividerX: !lastPast ? 0 : forecast.length === 0 ? Math.min(dayX(lastPast) + INSET, width - 1) : (dayX(lastPast) + x(forecastStart)) / 2,
+    dividerX: !lastPast ? 0 : forecast.length === 0 ? Math.min(dayX(lastPast) + INSET, width - 1) : (dayX(lastPast) + x(timeline.forecastStart)) / 2,
   };
 };
 
@@ -97,8 +94,7 @@ export const indexAt = (touchX: number, width: number, dayCount: number): number
 export const chooseDateTicks = ({days, forecastStart}: Timeline, {x}: Frame, labelWidth: number): IsoDate[] => {
   const dates = days.map(day => day.date);
   const candidates = dates.filter(date => (dates.length > 62 ? date.endsWith('-01') : dates.length <= 7 || daysBetween(forecastStart, date) % 7 === 0));
-  const [first, second] = candidates;
-  const spacing = first && second ? Math.min(...candidates.slice(1).map((date, index) => x(date) - x(candidates[index] ?? first))) : labelWidth;
+  const spacing = min(pairs(candidates), ([earlier, later]) => x(later) - x(earlier)) ?? labelWidth;
   const stride = Math.ceil(labelWidth / spacing);
   return candidates.filter((_, index) => index % stride === 0);
 };
