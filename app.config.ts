@@ -52,6 +52,7 @@ const config: ExpoConfig = {
     // Changes run in reverse order, so this one sees what expo-notifications has added.
     './plugins/withoutPush.js',
     './plugins/withLargerStorage.js',
+    './plugins/withBackgroundLaunch.js',
     'expo-background-task',
     ['expo-notifications', {icon: './assets/notification-icon.png', color: '#096DD9'}],
     ['expo-splash-screen', {image: './assets/splash.png', imageWidth: 140, backgroundColor: '#F6F8FC'}],

@@ -20,6 +20,9 @@ const project = platform => {
   const {transform} = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    // The set-up replaces `performance.now`, and the stand-in outlives single tests.
+    testEnvironmentOptions: {globalsCleanup: 'off'},
     modulePaths: ['<rootDir>'],
     modulePathIgnorePatterns: ['<rootDir>/(dist|bench|android|ios)/'],
     testMatch: ['**/*.test.ts?(x)'],

@@ -4,13 +4,14 @@ import {join} from 'node:path';
 import {exportApp} from 'scripts/expo';
 
 const FOLDER = 'dist/phones';
-const MAX_BYTECODE_MB = 4.8;
+const MAX_BYTECODE_MB = 4.5;
 // Ionicons and three weights of Lato.
 const FONT_COUNT = 4;
 // React Native ships its Hermes compiler for x86-64 only on Linux.
 const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
-exportApp(['ios', 'android'], FOLDER, {}, hasCompiler ? [] : ['--no-bytecode']);
+// With a source map apart, the bytecode holds no debugging data, as in a release build.
+exportApp(['ios', 'android'], FOLDER, {}, ['--source-maps', ...(hasCompiler ? [] : ['--no-bytecode'])]);
 
 const {fileMetadata} = JSON.parse(readFileSync(join(FOLDER, 'metadata.json'), 'utf8')) as {fileMetadata: Record<string, {bundle: string; assets: {ext: string}[]}>};
 

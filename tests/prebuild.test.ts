@@ -73,6 +73,16 @@ describe('iOS', () => {
     expect(file('Info.plist')).not.toMatch(/UsageDescription|remote-notification|location/i);
   });
 
+  test('a launch with no scene starts the runtime once the factory exists, so the background task can run', () => {
+    expect(file('Info.plist')).toContain('UIApplicationSceneManifest');
+    expect(file('AppDelegate.swift')).toMatch(/reactNativeFactory = factory.*connectedScenes\.isEmpty \{\s*factory\.rootViewFactory\.initializeReactHost\(.*return super\.application/s);
+  });
+
+  test('React Native still has the call that this needs', () => {
+    const header = readFileSync('node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h', 'utf8');
+    expect(header).toMatch(/initializeReactHostWithLaunchOptions:[^;]*bundleConfiguration:[^;]*devMenuConfiguration:[^;:]*;/);
+  });
+
   test('the background task is declared', () => {
     expect(file('Info.plist')).toMatch(/UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>processing/);
     expect(file('Info.plist')).toContain('com.expo.modules.backgroundtask.processing');

@@ -1,4 +1,4 @@
-import {FlexStyle, View, ViewProps} from 'react-native';
+import {View, ViewProps, ViewStyle} from 'react-native';
 
 import {ColorKey, colors} from 'theme/colors';
 
@@ -7,8 +7,8 @@ interface LayoutProps extends ViewProps {
   padX?: number;
   padY?: number;
   fill?: ColorKey;
-  align?: FlexStyle['alignItems'];
-  justify?: FlexStyle['justifyContent'];
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
   /** Takes the room that its siblings leave. */
   grow?: boolean;
   wrap?: boolean;

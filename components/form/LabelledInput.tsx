@@ -1,4 +1,4 @@
-import {Ref, useId} from 'react';
+import {ComponentRef, Ref, useId} from 'react';
 import {StyleSheet, TextInput, TextInputProps} from 'react-native';
 
 import {Column, Text} from 'components/core';
@@ -10,7 +10,7 @@ export interface LabelledInputProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 const styles = StyleSheet.create({

@@ -59,7 +59,7 @@ export const ScrubSurface = ({selection, frame: {width, height}, stops, readouts
 
   const onAction = useCallback(({nativeEvent}: AccessibilityActionEvent) => stepBy(selection, nativeEvent.actionName === 'increment' ? 1 : -1, dayCount), [selection, dayCount]);
   // A browser's screen reader moves a slider with the arrow keys.
-  const keyboard = {onKeyDown: ({key}: {key: string}) => stepBy(selection, KEY_STEPS[key] ?? 0, dayCount)};
+  const onKeyDown = useCallback(({nativeEvent}: {nativeEvent: {key: string}}) => stepBy(selection, KEY_STEPS[nativeEvent.key] ?? 0, dayCount), [selection, dayCount]);
   const readout = readouts[restingIndex];
 
   return (
@@ -76,7 +76,7 @@ export const ScrubSurface = ({selection, frame: {width, height}, stops, readouts
         aria-valuetext={readout && `${readout.heading}, ${readout.value}, ${readout.detail}`}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={onAction}
-        {...keyboard}
+        onKeyDown={onKeyDown}
         collapsable={false}
         style={{width, height, overflow: 'hidden'}}>
         {children}
