@@ -1,7 +1,7 @@
 import {create} from 'zustand';
 
-import {notifications} from 'device/notifications';
 import {Permission} from 'device/notificationGateway';
+import {notifications} from 'device/notifications';
 
 /** Null until the system has been asked. It can change in system settings at any time, so it is never stored. */
 export const usePermission = create<Permission | null>(() => null);

@@ -75,7 +75,9 @@ describe('iOS', () => {
 
   test('a launch with no scene starts the runtime once the factory exists, so the background task can run', () => {
     expect(file('Info.plist')).toContain('UIApplicationSceneManifest');
-    expect(file('AppDelegate.swift')).toMatch(/reactNativeFactory = factory.*connectedScenes\.isEmpty \{\s*factory\.rootViewFactory\.initializeReactHost\(.*return super\.application/s);
+    expect(file('AppDelegate.swift')).toMatch(
+      /reactNativeFactory = factory.*connectedScenes\.isEmpty \{\s*factory\.rootViewFactory\.initializeReactHost\(.*return super\.application/s,
+    );
   });
 
   test('React Native still has the call that this needs', () => {

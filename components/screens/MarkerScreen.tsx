@@ -7,7 +7,7 @@ import {Text} from 'components/core';
 import {DiscardDialog} from 'components/form/DiscardDialog';
 import {InputField} from 'components/form/InputField';
 import {SegmentsField} from 'components/form/SegmentsField';
-import {NotifyCard} from 'components/watchpoint/NotifyCard';
+import {NotifyCard} from 'components/marker/NotifyCard';
 import {describeMarkerLevel, DIRECTION_NAMES} from 'content/marker';
 import {useMarkerEditor} from 'hooks/useMarkerEditor';
 import {WatchpointView} from 'hooks/useWatchpoint';

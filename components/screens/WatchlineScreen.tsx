@@ -7,7 +7,7 @@ import {Footnote} from 'components/content/Footnote';
 import {IconButton} from 'components/content/IconButton';
 import {Screen} from 'components/content/Screen';
 import {Column} from 'components/core';
-import {WatchlineNotices} from 'components/watchpoint/WatchlineNotices';
+import {WatchlineNotices} from 'components/watchline/WatchlineNotices';
 import {WatchpointRow} from 'components/watchpoint/WatchpointRow';
 import {BANDS_ARE_PROMPTS} from 'content/limitations';
 import {useNow} from 'hooks/useNow';
