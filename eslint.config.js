@@ -5,8 +5,8 @@ const globals = require('globals');
 const typescript = require('typescript-eslint');
 
 // A folder may import from the folders after it, never from those before it.
-const LAYERS = ['components', 'hooks', 'background', 'store', 'network', 'device', 'content', 'river', 'utils', 'types'];
-const PURE_LAYERS = ['content', 'river', 'utils', 'types'];
+const LAYERS = ['components', 'hooks', 'background', 'store', 'network', 'device', 'wording', 'river', 'utils', 'types'];
+const PURE_LAYERS = ['wording', 'river', 'utils', 'types'];
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/support/**', 'tests/browser/**'];
 
 const restrictImports = (...patterns) => ({
@@ -30,7 +30,7 @@ const layerRules = LAYERS.map((layer, index) => ({
   files: [`${layer}/**`],
   ignores: TESTS,
   rules: restrictImports(
-    {regex: `^(${['tests', 'scripts', 'bench', ...LAYERS.slice(0, index)].join('|')})(/|$)`, message: `Imports run one way: ${LAYERS.join(' → ')}.`},
+    {regex: `^(${['tests', 'standIn', 'scripts', 'bench', ...LAYERS.slice(0, index)].join('|')})(/|$)`, message: `Imports run one way: ${LAYERS.join(' → ')}.`},
     ...(PURE_LAYERS.includes(layer) ? [{regex: '^(react|expo|axios|zustand|@react)', message: 'This folder is pure: no React and no I/O.'}] : []),
   ),
 }));

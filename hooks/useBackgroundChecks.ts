@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 
 import {setBackgroundChecks, useRegistration} from 'background/registration';
-import {WRITE_FAILED} from 'content/failures';
 import {useStore} from 'store/state';
+import {WRITE_FAILED} from 'wording/failures';
 
 export const useBackgroundChecks = () => {
   const {backgroundEnabled, lastBackgroundRun} = useStore(state => state.settings);

@@ -3,14 +3,14 @@ import {useMutation} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 
-import {WRITE_FAILED} from 'content/failures';
 import {useLeaveGuard} from 'hooks/useLeaveGuard';
 import {useSaveForm} from 'hooks/useSaveForm';
-import {markerFormSchema, markerPercentSchema} from 'river/inputs';
 import {BAND_THRESHOLDS} from 'river/thresholds';
 import {askPermission, usePermission} from 'store/permission';
 import {setMarker} from 'store/watchpoints';
 import {MarkerRule, Watchpoint} from 'types/records';
+import {WRITE_FAILED} from 'wording/failures';
+import {markerFormSchema, markerPercentSchema} from 'wording/inputs';
 
 const NEW_MARKER: MarkerRule = {pct: BAND_THRESHOLDS.highRelative, direction: 'above', notify: false};
 

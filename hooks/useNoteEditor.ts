@@ -5,9 +5,9 @@ import {AppState} from 'react-native';
 
 import {useAfterPause} from 'hooks/useAfterPause';
 import {useLeaveGuard} from 'hooks/useLeaveGuard';
-import {noteFormSchema} from 'river/inputs';
 import {saveNote} from 'store/notes';
 import {useStore} from 'store/state';
+import {noteFormSchema} from 'wording/inputs';
 
 const TYPING_PAUSE_MS = 800;
 

@@ -3,8 +3,8 @@ import {useCallback, useState} from 'react';
 
 import {useAfterPause} from 'hooks/useAfterPause';
 import {searchPlaces} from 'network/geocoding';
-import {querySchema} from 'river/inputs';
 import {kindOfFailure} from 'types/failure';
+import {querySchema} from 'wording/inputs';
 
 const TYPING_PAUSE_MS = 350;
 

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 import {FieldValues, UseFormReturn} from 'react-hook-form';
 
-import {WRITE_FAILED} from 'content/failures';
+import {WRITE_FAILED} from 'wording/failures';
 
 /** Checks the form, then saves it. A failed write becomes the form's root error, and what was typed stays. */
 export const useSaveForm = <Typed extends FieldValues, Checked>(form: UseFormReturn<Typed, unknown, Checked>, save: (values: Checked) => Promise<void>) => {

@@ -1,7 +1,7 @@
-import {BAND_NAMES, describeStanding, explainBand} from 'content/bands';
-import {listCautions} from 'content/cautions';
-import {changeText, percentText} from 'river/display';
 import {days, scriptedReading} from 'tests/sampleData';
+import {BAND_NAMES, describeStanding, explainBand} from 'wording/bands';
+import {listCautions} from 'wording/cautions';
+import {changeText, percentText} from 'wording/display';
 
 const NOW = Date.parse('2026-11-23T14:05:00Z');
 const read = (...history) => scriptedReading({history: history.flat()}, NOW);

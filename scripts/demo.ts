@@ -1,6 +1,6 @@
 import {exportApp} from 'scripts/expo';
 import {serveFolder} from 'scripts/serveFolder';
-import {StandIn} from 'tests/standIn/server';
+import {StandIn} from 'standIn/server';
 
 const FOLDER = 'dist/demo';
 // A fixed port, because a browser keeps saved watchpoints by address.

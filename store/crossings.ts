@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 
-import {SAMPLE_DATA} from 'content/limitations';
-import {announceCrossing} from 'content/marker';
 import {notifications} from 'device/notifications';
 import {IS_SAMPLE} from 'network/hosts';
 import {useStore} from 'store/state';
 import {editWatchpoint} from 'store/watchpoints';
+import {SAMPLE_DATA} from 'wording/limitations';
+import {announceCrossing} from 'wording/marker';
 
 const announcing = pLimit(1);
 

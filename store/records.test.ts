@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import {writeBrief} from 'content/brief';
 import {decodeRecords} from 'store/records';
 import {freshSeries, unpackReading} from 'store/series';
 import {generatedReading, sampleMarker, sampleStorage} from 'tests/sampleData';
 import {anyReading, FETCHED_AT, spoiled} from 'tests/support/arbitraries';
+import {writeBrief} from 'wording/brief';
 
 const good = sampleStorage([{reading: generatedReading(500, 1, FETCHED_AT), note: 'Gauge', marker: sampleMarker()}], {backgroundEnabled: true});
 

@@ -1,12 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {range} from 'd3-array';
 
-import {FAILURE_CAUSES} from 'content/failures';
+import {refusal} from 'standIn/reply';
 import {days, endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
-import {refusal} from 'tests/standIn/reply';
 import {floodReply} from 'tests/support/arbitraries';
 import {DAY, HOUR, phone, START} from 'tests/support/phone';
 import {confirm, openDetail, openTab, press, refresh, textOf, type} from 'tests/support/user';
+import {FAILURE_CAUSES} from 'wording/failures';
 
 const reading = scriptedReading(endingAt(120), START - HOUR);
 const many = count => range(count).map(() => ({reading}));

@@ -1,10 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {WRITE_FAILED} from 'content/failures';
 import {endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
 import formatOne from 'tests/samples/format-1.json';
 import {HOUR, phone, START} from 'tests/support/phone';
 import {addPlace, button, confirm, flip, isOn, openDetail, openTab, press, refresh, review, textOf, type} from 'tests/support/user';
+import {WRITE_FAILED} from 'wording/failures';
 
 const reading = scriptedReading(endingAt(120), START - HOUR);
 const TWO = [

@@ -1,6 +1,6 @@
 import {BrowserContextOptions, Locator, Page} from '@playwright/test';
 
-import {StandIn} from 'tests/standIn/server';
+import {StandIn} from 'standIn/server';
 
 export const PHONE: BrowserContextOptions = {viewport: {width: 390, height: 844}, deviceScaleFactor: 2, hasTouch: true, isMobile: true};
 

@@ -3,7 +3,6 @@ import {range, rollup} from 'd3-array';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {writeBrief} from 'content/brief';
 import {deriveContext} from 'river/context';
 import {findForecastPeak} from 'river/outlook';
 import {suggestName} from 'river/places';
@@ -11,6 +10,7 @@ import {dayOn, timelineFromColumns} from 'river/timeline';
 import {sampleWatchpoint} from 'tests/sampleData';
 import {phone, START} from 'tests/support/phone';
 import {dragTo, press, review, tap, textOf} from 'tests/support/user';
+import {writeBrief} from 'wording/brief';
 
 // Real replies, recorded by other people and not part of this project. `.ci/run` sets this when it finds them.
 const FOLDER = process.env.RECORDED_REPLIES;

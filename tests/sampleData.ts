@@ -5,9 +5,9 @@ import {deriveContext} from 'river/context';
 import {FORECAST_DAYS, HISTORY_DAYS, modelDay, shiftDay} from 'river/days';
 import {tidyCell} from 'river/grid';
 import {timelineFromColumns} from 'river/timeline';
+import {DayFlows, generateRiver, River, Script, scriptRiver} from 'standIn/rivers';
 import {encodeRecord, recordKey, SETTINGS_KEY} from 'store/records';
 import {freshSeries} from 'store/series';
-import {DayFlows, generateRiver, River, Script, scriptRiver} from 'tests/standIn/rivers';
 import {Marker, Settings, Watchpoint} from 'types/records';
 import {Point, Reading} from 'types/river';
 

@@ -3,7 +3,7 @@ import {useCallback, useState} from 'react';
 
 import {ActionRow} from 'components/content/ActionRows';
 import {ConfirmDialog} from 'components/content/ConfirmDialog';
-import {WRITE_FAILED} from 'content/failures';
+import {WRITE_FAILED} from 'wording/failures';
 
 interface Props {
   label: string;

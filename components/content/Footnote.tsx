@@ -1,8 +1,8 @@
 import {Column, Text, Touchable} from 'components/core';
-import {OPEN_METEO_URL} from 'content/limitations';
 import {openLink} from 'device/links';
 import {IS_SAMPLE} from 'network/hosts';
 import {CARD_PADDING} from 'theme/layout';
+import {OPEN_METEO_URL} from 'wording/limitations';
 
 const openProvider = () => openLink(OPEN_METEO_URL);
 

@@ -6,11 +6,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'components/content/IconButton';
 import {ListFrame} from 'components/content/ListFrame';
 import {Column, Row, Text} from 'components/core';
-import {SAMPLE_DATA} from 'content/limitations';
 import {useContentSize} from 'hooks/useContentSize';
 import {IS_SAMPLE} from 'network/hosts';
 import {colors} from 'theme/colors';
 import {CARD_GAP, MAX_CONTENT_WIDTH, TOUCH_TARGET} from 'theme/layout';
+import {SAMPLE_DATA} from 'wording/limitations';
 
 interface Props {
   title: string;

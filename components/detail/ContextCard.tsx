@@ -4,13 +4,13 @@ import {Notice} from 'components/content/Notice';
 import {Text} from 'components/core';
 import {BandChip} from 'components/watchpoint/BandChip';
 import {NO_FIGURE, readingFigures} from 'components/watchpoint/readingFigures';
-import {explainBand} from 'content/bands';
-import {describeOverdue, listCautions} from 'content/cautions';
-import {describeOutlook} from 'content/outlook';
-import {cellCoordinates, ChangeSpan, changeText, distanceText, percentText, timeText} from 'river/display';
 import {cellOf} from 'river/watchpoint';
 import {Watchpoint} from 'types/records';
 import {IsoDate, Reading} from 'types/river';
+import {explainBand} from 'wording/bands';
+import {describeOverdue, listCautions} from 'wording/cautions';
+import {cellCoordinates, ChangeSpan, changeText, distanceText, percentText, timeText} from 'wording/display';
+import {describeOutlook} from 'wording/outlook';
 
 const changeFigure = (label: string, change: number | null, span: ChangeSpan): Figure =>
   change === null ? {label, value: NO_FIGURE, note: 'not measurable'} : {label, value: changeText(change, span)};

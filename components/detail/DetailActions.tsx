@@ -5,18 +5,18 @@ import {ActionRow, RowGroup} from 'components/content/ActionRows';
 import {Card} from 'components/content/Card';
 import {DeleteRow} from 'components/content/DeleteRow';
 import {Notice} from 'components/content/Notice';
-import {WRITE_FAILED} from 'content/failures';
-import {summariseMarker} from 'content/marker';
 import {useIsCompareFull} from 'hooks/useIsCompareFull';
 import {useOpen} from 'hooks/useOpen';
 import {WatchpointView} from 'hooks/useWatchpoint';
-import {timeText} from 'river/display';
 import {deleteWatchpoint} from 'store/deletion';
 import {usePermission} from 'store/permission';
 import {refreshOne, useRefreshProgress} from 'store/refresh';
 import {useStore} from 'store/state';
 import {setCompared} from 'store/watchpoints';
 import {tidyLine} from 'utils/text';
+import {timeText} from 'wording/display';
+import {WRITE_FAILED} from 'wording/failures';
+import {summariseMarker} from 'wording/marker';
 
 /** It repeats the result, because the notice at the top of the page is out of sight from here. */
 const RefreshRow = ({watchpoint: {id}, reading, lastError}: WatchpointView) => {

@@ -4,10 +4,10 @@ import {Card} from 'components/content/Card';
 import {Notice} from 'components/content/Notice';
 import {SwitchRow} from 'components/content/SwitchRow';
 import {Text} from 'components/core';
-import {CHECKS_UNAVAILABLE, NOTIFICATIONS_BLOCKED} from 'content/failures';
 import {openSystemSettings} from 'device/links';
 import {notifications} from 'device/notifications';
 import {useBackgroundChecks} from 'hooks/useBackgroundChecks';
+import {CHECKS_UNAVAILABLE, NOTIFICATIONS_BLOCKED} from 'wording/failures';
 
 const ChecksReminder = () => {
   const {isOn, setOn, isRestricted, problem} = useBackgroundChecks();

@@ -5,14 +5,14 @@ import {Notice} from 'components/content/Notice';
 import {Waiting} from 'components/content/Waiting';
 import {Text} from 'components/core';
 import {readingFigures} from 'components/watchpoint/readingFigures';
-import {listCautions} from 'content/cautions';
-import {NO_RIVER, retryMessage} from 'content/failures';
 import {CellChoice} from 'hooks/useCellChoice';
 import {useNow} from 'hooks/useNow';
 import {modelDay} from 'river/days';
-import {cellCoordinates, distanceText} from 'river/display';
 import {distanceKm} from 'river/grid';
 import {Point} from 'types/river';
+import {listCautions} from 'wording/cautions';
+import {cellCoordinates, distanceText} from 'wording/display';
+import {NO_RIVER, retryMessage} from 'wording/failures';
 
 const NoRiver = ({hasOffers}: {hasOffers: boolean}) => (
   <>

@@ -6,11 +6,11 @@ import {ChoiceRow} from 'components/content/ChoiceRow';
 import {Notice} from 'components/content/Notice';
 import {Waiting} from 'components/content/Waiting';
 import {Column, Text} from 'components/core';
-import {NO_RIVER} from 'content/failures';
 import {CellChoice} from 'hooks/useCellChoice';
-import {distanceText, flowText} from 'river/display';
 import {distanceKm} from 'river/grid';
 import {Offer, Point} from 'types/river';
+import {distanceText, flowText} from 'wording/display';
+import {NO_RIVER} from 'wording/failures';
 
 const TITLE = 'Modeled flows nearby';
 

@@ -4,10 +4,10 @@ import {useStore} from 'zustand';
 import {IconButton} from 'components/content/IconButton';
 import {Column, Row, Text} from 'components/core';
 import {Selection, stepBy} from 'components/ribbon/selection';
-import {DayReadout} from 'content/readout';
 import {useContentSize} from 'hooks/useContentSize';
 import {RADIUS, TOUCH_TARGET} from 'theme/layout';
 import {estimateTextWidth, TextVariant, typeScale} from 'theme/typography';
+import {DayReadout} from 'wording/readout';
 
 interface Props {
   selection: Selection;

@@ -8,14 +8,14 @@ import {Plot} from 'components/ribbon/Plot';
 import {Readout} from 'components/ribbon/Readout';
 import {ScrubSurface} from 'components/ribbon/ScrubSurface';
 import {createSelection} from 'components/ribbon/selection';
-import {describeDay, describeDivider} from 'content/readout';
 import {useContentSize} from 'hooks/useContentSize';
 import {daysBetween} from 'river/days';
-import {dayText, FLOW_UNIT} from 'river/display';
 import {MarkerLevel} from 'river/marker';
 import {plottedValue} from 'river/timeline';
 import {estimateTextWidth} from 'theme/typography';
 import {Context, IsoDate, Timeline} from 'types/river';
+import {dayText, FLOW_UNIT} from 'wording/display';
+import {describeDay, describeDivider} from 'wording/readout';
 
 export interface RibbonProps {
   timeline: Timeline;

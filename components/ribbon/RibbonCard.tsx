@@ -5,8 +5,8 @@ import {Segments} from 'components/content/Segments';
 import {Text} from 'components/core';
 import {Legend} from 'components/ribbon/Legend';
 import {Ribbon, RibbonProps} from 'components/ribbon/Ribbon';
-import {describeUncertainty} from 'content/readout';
 import {aroundDivider, forecastOf, hasRange, hasValue} from 'river/timeline';
+import {describeUncertainty} from 'wording/readout';
 
 const NEAR_DAYS = 14;
 const SPAN_NAMES = {all: 'All days', near: `±${NEAR_DAYS} days`};

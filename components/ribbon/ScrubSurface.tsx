@@ -8,7 +8,7 @@ import {useStore} from 'zustand';
 import {Cursor, CursorStop} from 'components/ribbon/Cursor';
 import {Frame, indexAt} from 'components/ribbon/geometry';
 import {restOn, Selection, stepBy} from 'components/ribbon/selection';
-import {DayReadout} from 'content/readout';
+import {DayReadout} from 'wording/readout';
 
 const SCRUB_AFTER = 6;
 const SCROLL_AFTER = 10;

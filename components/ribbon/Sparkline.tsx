@@ -5,11 +5,11 @@ import {Column, Row} from 'components/core';
 import {gutterWidth, LabelStrip, tickText, ValueAxis} from 'components/ribbon/Axes';
 import {dateExtent, fitFrame, traceShapes} from 'components/ribbon/geometry';
 import {Plot} from 'components/ribbon/Plot';
-import {describeDivider} from 'content/readout';
 import {useContentSize} from 'hooks/useContentSize';
-import {dayText} from 'river/display';
 import {typeScale} from 'theme/typography';
 import {IsoDate, Timeline} from 'types/river';
+import {dayText} from 'wording/display';
+import {describeDivider} from 'wording/readout';
 
 const MEDIAN_PERCENT = 100;
 const HEIGHT = 96;

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import {chooseDateTicks, fitFrame, indexAt, INSET, traceShapes} from 'components/ribbon/geometry';
-import {describeStanding, explainBand} from 'content/bands';
-import {writeBrief} from 'content/brief';
-import {describeOutlookBriefly} from 'content/outlook';
-import {describeDay} from 'content/readout';
 import {aroundDivider, plottedValue} from 'river/timeline';
 import {days, sampleWatchpoint, scriptedReading} from 'tests/sampleData';
 import {anyReading, FETCHED_AT} from 'tests/support/arbitraries';
+import {describeStanding, explainBand} from 'wording/bands';
+import {writeBrief} from 'wording/brief';
+import {describeOutlookBriefly} from 'wording/outlook';
+import {describeDay} from 'wording/readout';
 
 const HEIGHT = 200;
 

@@ -4,8 +4,8 @@ import {ActionRow, RowGroup} from 'components/content/ActionRows';
 import {Card} from 'components/content/Card';
 import {Screen} from 'components/content/Screen';
 import {Column, Text} from 'components/core';
-import {ABOUT_SECTIONS, CREDITS} from 'content/about';
 import {openLink} from 'device/links';
+import {ABOUT_SECTIONS, CREDITS} from 'wording/about';
 
 const LinkRow = ({label, url}: {label: string; url: string}) => {
   const open = useCallback(() => openLink(url), [url]);

@@ -6,12 +6,12 @@ import {Footnote} from 'components/content/Footnote';
 import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
 import {Text} from 'components/core';
-import {writeBrief} from 'content/brief';
-import {NO_CACHE} from 'content/failures';
 import {shareText} from 'device/share';
 import {useNow} from 'hooks/useNow';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {IS_SAMPLE} from 'network/hosts';
+import {writeBrief} from 'wording/brief';
+import {NO_CACHE} from 'wording/failures';
 
 export const BriefScreen = ({watchpoint, reading, lastError}: WatchpointView) => {
   const now = useNow();

@@ -8,15 +8,15 @@ import {ChoiceRow} from 'components/content/ChoiceRow';
 import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
 import {Column, Divider, Text} from 'components/core';
-import {WRITE_FAILED} from 'content/failures';
 import {useIsCompareFull} from 'hooks/useIsCompareFull';
 import {useWatchpointIds} from 'hooks/useWatchpointIds';
-import {cellCoordinates} from 'river/display';
 import {cellOf} from 'river/watchpoint';
 import {ScreenProps} from 'routes';
 import {useStore} from 'store/state';
 import {setCompared} from 'store/watchpoints';
 import {CARD_GAP} from 'theme/layout';
+import {cellCoordinates} from 'wording/display';
+import {WRITE_FAILED} from 'wording/failures';
 
 interface Change {
   id: string;

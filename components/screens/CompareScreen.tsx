@@ -8,12 +8,12 @@ import {Text} from 'components/core';
 import {Legend} from 'components/ribbon/Legend';
 import {Sparkline} from 'components/ribbon/Sparkline';
 import {WatchpointRow} from 'components/watchpoint/WatchpointRow';
-import {BANDS_ARE_PROMPTS} from 'content/limitations';
 import {useCompareBoard} from 'hooks/useCompareBoard';
 import {useNow} from 'hooks/useNow';
 import {useOpen} from 'hooks/useOpen';
 import {modelDay} from 'river/days';
 import {useStore} from 'store/state';
+import {BANDS_ARE_PROMPTS} from 'wording/limitations';
 
 const PICK = 'Pick watchpoints';
 const LEGEND = {history: 'History', forecast: 'Forecast median', reference: 'Own median (100%)'};

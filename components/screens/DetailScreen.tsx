@@ -6,12 +6,12 @@ import {Screen} from 'components/content/Screen';
 import {ContextCard} from 'components/detail/ContextCard';
 import {DetailActions} from 'components/detail/DetailActions';
 import {RibbonCard} from 'components/ribbon/RibbonCard';
-import {describeFetchState, NO_CACHE} from 'content/failures';
-import {LIMITATIONS} from 'content/limitations';
 import {useNow} from 'hooks/useNow';
 import {useOpen} from 'hooks/useOpen';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {modelDay} from 'river/days';
+import {describeFetchState, NO_CACHE} from 'wording/failures';
+import {LIMITATIONS} from 'wording/limitations';
 
 export const DetailScreen = (view: WatchpointView) => {
   const {watchpoint, reading, lastError} = view;

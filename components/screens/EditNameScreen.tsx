@@ -11,8 +11,8 @@ import {InputField} from 'components/form/InputField';
 import {useLeaveGuard} from 'hooks/useLeaveGuard';
 import {useSaveForm} from 'hooks/useSaveForm';
 import {WatchpointView} from 'hooks/useWatchpoint';
-import {nameFormSchema} from 'river/inputs';
 import {renameWatchpoint} from 'store/watchpoints';
+import {nameFormSchema} from 'wording/inputs';
 
 export const EditNameScreen = ({watchpoint: {id, name, placeLabel}}: WatchpointView) => {
   const form = useForm({resolver: zodResolver(nameFormSchema), mode: 'onChange', defaultValues: {name}});

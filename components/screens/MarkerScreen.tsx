@@ -8,10 +8,10 @@ import {DiscardDialog} from 'components/form/DiscardDialog';
 import {InputField} from 'components/form/InputField';
 import {SegmentsField} from 'components/form/SegmentsField';
 import {NotifyCard} from 'components/marker/NotifyCard';
-import {describeMarkerLevel, DIRECTION_NAMES} from 'content/marker';
 import {useMarkerEditor} from 'hooks/useMarkerEditor';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {MARKER_RANGE} from 'types/records';
+import {describeMarkerLevel, DIRECTION_NAMES} from 'wording/marker';
 
 export const MarkerScreen = ({watchpoint, reading}: WatchpointView) => {
   const {control, level, notify, setNotify, isBlocked, submit, canSave, remove, writeError, guard} = useMarkerEditor(watchpoint);

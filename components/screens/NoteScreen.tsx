@@ -4,11 +4,11 @@ import {Screen} from 'components/content/Screen';
 import {Text} from 'components/core';
 import {DiscardDialog} from 'components/form/DiscardDialog';
 import {InputField} from 'components/form/InputField';
-import {WRITE_FAILED} from 'content/failures';
 import {useNoteEditor} from 'hooks/useNoteEditor';
 import {WatchpointView} from 'hooks/useWatchpoint';
-import {MAX_NOTE_LENGTH} from 'river/inputs';
 import {countCharacters, fitsIn} from 'utils/text';
+import {WRITE_FAILED} from 'wording/failures';
+import {MAX_NOTE_LENGTH} from 'wording/inputs';
 
 // Counting a huge paste at every keystroke would stall the keyboard.
 const MAX_COUNTED = 10 * MAX_NOTE_LENGTH;

@@ -14,11 +14,11 @@ import {CellCard} from 'components/review/CellCard';
 import {NearbyFlows} from 'components/review/NearbyFlows';
 import {useCellChoice} from 'hooks/useCellChoice';
 import {useSaveForm} from 'hooks/useSaveForm';
-import {placeCoordinates} from 'river/display';
-import {nameFormSchema} from 'river/inputs';
 import {suggestName} from 'river/places';
 import {ScreenProps} from 'routes';
 import {addWatchpoint} from 'store/watchpoints';
+import {placeCoordinates} from 'wording/display';
+import {nameFormSchema} from 'wording/inputs';
 
 export const ReviewScreen = ({route: {params: place}, navigation}: ScreenProps<'Review'>) => {
   const [id] = useState(() => nanoid());

@@ -5,9 +5,9 @@ import {Waiting} from 'components/content/Waiting';
 import {LabelledInput} from 'components/form/LabelledInput';
 import {SamplePlaces} from 'components/search/SamplePlaces';
 import {SearchResults} from 'components/search/SearchResults';
-import {retryMessage} from 'content/failures';
 import {usePlaceSearch} from 'hooks/usePlaceSearch';
 import {IS_SAMPLE} from 'network/hosts';
+import {retryMessage} from 'wording/failures';
 
 export const SearchScreen = () => {
   const {text, setText, submit, query, inputError, isSearching, result, failure} = usePlaceSearch();

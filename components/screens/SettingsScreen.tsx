@@ -7,10 +7,10 @@ import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
 import {SwitchRow} from 'components/content/SwitchRow';
 import {Text} from 'components/core';
-import {CHECKS_UNAVAILABLE} from 'content/failures';
 import {useBackgroundChecks} from 'hooks/useBackgroundChecks';
 import {useOpen} from 'hooks/useOpen';
-import {timeText} from 'river/display';
+import {timeText} from 'wording/display';
+import {CHECKS_UNAVAILABLE} from 'wording/failures';
 
 export const SettingsScreen = () => {
   const {isOn, setOn, isRestricted, lastRun, problem} = useBackgroundChecks();

@@ -9,12 +9,12 @@ import {Screen} from 'components/content/Screen';
 import {Column} from 'components/core';
 import {WatchlineNotices} from 'components/watchline/WatchlineNotices';
 import {WatchpointRow} from 'components/watchpoint/WatchpointRow';
-import {BANDS_ARE_PROMPTS} from 'content/limitations';
 import {useNow} from 'hooks/useNow';
 import {useOpen} from 'hooks/useOpen';
 import {useWatchpointIds} from 'hooks/useWatchpointIds';
 import {refreshAll, useRefreshProgress} from 'store/refresh';
 import {CARD_GAP} from 'theme/layout';
+import {BANDS_ARE_PROMPTS} from 'wording/limitations';
 
 // A notice that appears above the first row should push it down, and not hide above the top edge.
 const NO_ANCHORING = {disabled: true};

@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {ActionRow, RowGroup} from 'components/content/ActionRows';
 import {Card} from 'components/content/Card';
 import {Column} from 'components/core';
-import {SAMPLE_PLACES} from 'content/samplePlaces';
+import {SAMPLE_PLACES} from 'wording/samplePlaces';
 
 interface Props {
   onPick: (query: string) => void;

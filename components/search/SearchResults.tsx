@@ -7,10 +7,10 @@ import {Footnote} from 'components/content/Footnote';
 import {Notice} from 'components/content/Notice';
 import {Column, Icon, Row, Text, Touchable} from 'components/core';
 import {PlaceSearch} from 'network/geocoding';
-import {placeCoordinates} from 'river/display';
 import {StackNavigation} from 'routes';
 import {CARD_PADDING} from 'theme/layout';
 import {Place} from 'types/river';
+import {placeCoordinates} from 'wording/display';
 
 const PlaceRow = ({place: {label, lat, lon}}: {place: Place}) => {
   const navigation = useNavigation<StackNavigation>();

@@ -3,13 +3,13 @@ import {useCallback, useState} from 'react';
 import {Card} from 'components/content/Card';
 import {Notice} from 'components/content/Notice';
 import {Column} from 'components/core';
-import {describeDamage, FAILURE_CAUSES, NOTIFICATIONS_BLOCKED} from 'content/failures';
 import {openSystemSettings} from 'device/links';
 import {usePermission} from 'store/permission';
 import {useRefreshProgress} from 'store/refresh';
 import {useStore} from 'store/state';
 import {CARD_GAP} from 'theme/layout';
 import {counted} from 'utils/text';
+import {describeDamage, FAILURE_CAUSES, NOTIFICATIONS_BLOCKED} from 'wording/failures';
 
 /** What concerns the whole list: damaged records, the provider's limit, and markers that cannot notify. */
 export const WatchlineNotices = () => {

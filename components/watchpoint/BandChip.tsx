@@ -1,7 +1,7 @@
 import {Icon, IconName, Row, Text} from 'components/core';
-import {BAND_NAMES} from 'content/bands';
 import {ColorKey} from 'theme/colors';
 import {Band} from 'types/river';
+import {BAND_NAMES} from 'wording/bands';
 
 const LOOKS: Record<Band, {icon: IconName; fill: ColorKey; ink: ColorKey}> = {
   high_relative: {icon: 'chevron-up-circle-outline', fill: 'navy', ink: 'card'},

@@ -1,15 +1,15 @@
 import {Column, Row, Text} from 'components/core';
 import {BandChip} from 'components/watchpoint/BandChip';
-import {describeStanding} from 'content/bands';
-import {describeOverdue} from 'content/cautions';
-import {FAILURE_CAUSES, NO_CACHE} from 'content/failures';
-import {describeOutlookBriefly} from 'content/outlook';
 import {useContentSize} from 'hooks/useContentSize';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {modelDay} from 'river/days';
-import {dayText, flowText, timeText} from 'river/display';
 import {isStale} from 'river/freshness';
 import {colors} from 'theme/colors';
+import {describeStanding} from 'wording/bands';
+import {describeOverdue} from 'wording/cautions';
+import {dayText, flowText, timeText} from 'wording/display';
+import {FAILURE_CAUSES, NO_CACHE} from 'wording/failures';
+import {describeOutlookBriefly} from 'wording/outlook';
 
 // With less room than this, the chip moves under the text.
 const MIN_TEXT_WIDTH = 130;

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {refusal} from 'standIn/reply';
 import {days} from 'tests/sampleData';
-import {refusal} from 'tests/standIn/reply';
 import {phone} from 'tests/support/phone';
 import {button, press, review, tap, textOf, type} from 'tests/support/user';
 

@@ -141,7 +141,7 @@ test('an error while drawing shows an error screen, and Retry brings the app bac
   await phone.launch();
   const spies = [
     jest.spyOn(console, 'error').mockImplementation(() => undefined),
-    jest.spyOn(phone.module('content/bands'), 'explainBand').mockImplementation(() => {
+    jest.spyOn(phone.module('wording/bands'), 'explainBand').mockImplementation(() => {
       throw new Error('A bug.');
     }),
   ];

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {refusal} from 'tests/standIn/reply';
+import {refusal} from 'standIn/reply';
 import {phone} from 'tests/support/phone';
 import {press, search, tap, textOf, type} from 'tests/support/user';
 

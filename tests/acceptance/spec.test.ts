@@ -1,10 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Linking, Share} from 'react-native';
 
-import {timeText} from 'river/display';
 import {days, endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
 import {HOUR, phone, START} from 'tests/support/phone';
 import {addPlace, button, confirm, dragTo, flip, isOn, openDetail, openTab, press, refresh, review, tap, textOf, type} from 'tests/support/user';
+import {timeText} from 'wording/display';
 
 const pointsIn = testID => screen.getByTestId(testID).props.d.match(/[ML]/g).length;
 

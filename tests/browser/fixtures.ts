@@ -1,8 +1,8 @@
 import {test as base, expect} from '@playwright/test';
 
 import {serveFolder} from 'scripts/serveFolder';
+import {StandIn} from 'standIn/server';
 import {BrowserPhone, PROVIDER_HOSTS} from 'tests/browserPhone';
-import {StandIn} from 'tests/standIn/server';
 
 export const NOW = Date.parse('2026-11-23T14:05:00Z');
 

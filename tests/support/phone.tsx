@@ -2,8 +2,8 @@ import {act, cleanupAsync, configure, screen, render} from '@testing-library/rea
 import {AppState} from 'react-native';
 
 import {dependencies} from 'package.json';
+import {StandIn} from 'standIn/server';
 import {sampleStorage} from 'tests/sampleData';
-import {StandIn} from 'tests/standIn/server';
 import {FakeSystem} from 'tests/support/FakeSystem';
 
 configure({asyncUtilTimeout: 10_000});

@@ -1,9 +1,9 @@
-import {UNCERTAINTY} from 'content/limitations';
 import {percentOfMedian} from 'river/context';
-import {dayText, flowText, percentText, rangeText, weekdayText} from 'river/display';
 import {MarkerLevel} from 'river/marker';
 import {hasRange, hasValue, plottedValue} from 'river/timeline';
 import {DayValue, IsoDate} from 'types/river';
+import {dayText, flowText, percentText, rangeText, weekdayText} from 'wording/display';
+import {UNCERTAINTY} from 'wording/limitations';
 
 export interface DayReadout {
   heading: string;

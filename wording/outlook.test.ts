@@ -1,6 +1,6 @@
-import {describeOutlook, describeOutlookBriefly} from 'content/outlook';
-import {describeDivider} from 'content/readout';
 import {days, endingAt, scriptedReading} from 'tests/sampleData';
+import {describeOutlook, describeOutlookBriefly} from 'wording/outlook';
+import {describeDivider} from 'wording/readout';
 
 const NOW = Date.parse('2026-11-23T14:05:00Z');
 const rise = [100, 120, 300, 200, ...days(26, 110)];

@@ -1,4 +1,4 @@
-import {markerPercentSchema, nameFormSchema, noteFormSchema, querySchema} from 'river/inputs';
+import {markerPercentSchema, nameFormSchema, noteFormSchema, querySchema} from 'wording/inputs';
 
 const read = (schema, input) => {
   const result = schema.safeParse(input);

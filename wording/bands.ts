@@ -1,9 +1,9 @@
 import {flowDaysBefore, knownHistory} from 'river/context';
-import {changeSizeText, ChangeSpan, dayText, flowText, percentText} from 'river/display';
 import {MarkerLevel} from 'river/marker';
 import {BAND_THRESHOLDS, FLOWING_FROM, MIN_BASELINE_DAYS, reaches} from 'river/thresholds';
 import {Band, Context, Reading} from 'types/river';
 import {counted} from 'utils/text';
+import {changeSizeText, ChangeSpan, dayText, flowText, percentText} from 'wording/display';
 
 export const BAND_NAMES: Record<Band, string> = {
   steady: 'Steady',

@@ -1,9 +1,9 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
-import {fullTimeText, timeText} from 'river/display';
 import {isInFuture, isStale, STALE_AFTER_HOURS} from 'river/freshness';
 import {FailureKind} from 'types/failure';
 import {counted} from 'utils/text';
+import {fullTimeText, timeText} from 'wording/display';
 
 export const NO_RIVER = 'No modeled river here';
 

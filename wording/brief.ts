@@ -1,15 +1,15 @@
-import {BAND_NAMES, describeStanding, explainBand} from 'content/bands';
-import {listCautions} from 'content/cautions';
-import {describeFetchState} from 'content/failures';
-import {LIMITATIONS, NOT_A_WARNING, OPEN_METEO_URL, SAMPLE_DATA, UNCERTAINTY} from 'content/limitations';
-import {describeOutlook} from 'content/outlook';
 import {FORECAST_DAYS, modelDay, shiftDay} from 'river/days';
-import {cellCoordinates, distanceText, FLOW_UNIT, flowText, fullDayText, fullTimeText, rangeText} from 'river/display';
 import {dayOn} from 'river/timeline';
 import {cellOf} from 'river/watchpoint';
 import {FailureKind} from 'types/failure';
 import {Watchpoint} from 'types/records';
 import {IsoDate, Reading, Timeline} from 'types/river';
+import {BAND_NAMES, describeStanding, explainBand} from 'wording/bands';
+import {listCautions} from 'wording/cautions';
+import {cellCoordinates, distanceText, FLOW_UNIT, flowText, fullDayText, fullTimeText, rangeText} from 'wording/display';
+import {describeFetchState} from 'wording/failures';
+import {LIMITATIONS, NOT_A_WARNING, OPEN_METEO_URL, SAMPLE_DATA, UNCERTAINTY} from 'wording/limitations';
+import {describeOutlook} from 'wording/outlook';
 
 const CHECKPOINT_DAYS = [7, FORECAST_DAYS];
 

@@ -1,7 +1,7 @@
-import {dayText, flowText, percentText} from 'river/display';
 import {findForecastPeak} from 'river/outlook';
 import {forecastOf} from 'river/timeline';
 import {IsoDate, Reading} from 'types/river';
+import {dayText, flowText, percentText} from 'wording/display';
 
 export interface Outlook {
   text: string;

@@ -1,8 +1,8 @@
-import {NOT_A_WARNING} from 'content/limitations';
-import {dayText, flowText, percentText} from 'river/display';
 import {markerFlow, MarkerLevel, sideOfMarker} from 'river/marker';
 import {Crossing, MarkerRule, Side} from 'types/records';
 import {Context} from 'types/river';
+import {dayText, flowText, percentText} from 'wording/display';
+import {NOT_A_WARNING} from 'wording/limitations';
 
 export const DIRECTION_NAMES: Record<Side, string> = {above: 'Above', below: 'Below'};
 

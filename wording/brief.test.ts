@@ -1,7 +1,7 @@
-import {writeBrief} from 'content/brief';
-import {LIMITATIONS} from 'content/limitations';
-import {fullTimeText} from 'river/display';
 import {days, endingAt, sampleWatchpoint, scriptedReading} from 'tests/sampleData';
+import {writeBrief} from 'wording/brief';
+import {fullTimeText} from 'wording/display';
+import {LIMITATIONS} from 'wording/limitations';
 
 const NOW = Date.parse('2026-11-23T14:05:00Z');
 const DAY = 86_400_000;

@@ -1,5 +1,5 @@
-import {TOWNS} from 'tests/standIn/places';
-import {json, Reply} from 'tests/standIn/reply';
+import {TOWNS} from 'standIn/places';
+import {json, Reply} from 'standIn/reply';
 
 const fold = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 

@@ -1,9 +1,9 @@
-import {distanceText, flowText} from 'river/display';
 import {overdueDays} from 'river/freshness';
 import {isFarCell} from 'river/grid';
 import {reaches, RIVER_FROM} from 'river/thresholds';
 import {Watchpoint} from 'types/records';
 import {IsoDate, Reading} from 'types/river';
+import {distanceText, flowText} from 'wording/display';
 
 export const describeOverdue = (reading: Reading, today: IsoDate): string | null => {
   const age = overdueDays(reading, today);

@@ -1,10 +1,10 @@
 import {range} from 'd3-array';
 import {millisecondsInDay} from 'date-fns/constants';
 
-import {cellKey, centreOf, GridCell, offset, snap} from 'tests/standIn/grid';
-import {FAR_CELL, FAR_CELL_TOWN, TOWNS} from 'tests/standIn/places';
-import {json, refusal, Reply} from 'tests/standIn/reply';
-import {DayFlows, generateRiver, NO_VALUES, noise, River} from 'tests/standIn/rivers';
+import {cellKey, centreOf, GridCell, offset, snap} from 'standIn/grid';
+import {FAR_CELL, FAR_CELL_TOWN, TOWNS} from 'standIn/places';
+import {json, refusal, Reply} from 'standIn/reply';
+import {DayFlows, generateRiver, NO_VALUES, noise, River} from 'standIn/rivers';
 import {Point} from 'types/river';
 
 const VARIABLES: Record<string, keyof DayFlows> = {river_discharge: 'discharge', river_discharge_median: 'median', river_discharge_p25: 'p25', river_discharge_p75: 'p75'};

@@ -1,5 +1,5 @@
-import {BAND_RULES} from 'content/bands';
-import {BANDS_ARE_PROMPTS, LIMITATIONS, OPEN_METEO_URL} from 'content/limitations';
+import {BAND_RULES} from 'wording/bands';
+import {BANDS_ARE_PROMPTS, LIMITATIONS, OPEN_METEO_URL} from 'wording/limitations';
 
 export const ABOUT_SECTIONS = [
   {

@@ -1,4 +1,4 @@
-import {cellCoordinates, changeText, dayText, flowText, fullDayText, fullTimeText, percentText, placeCoordinates, timeText} from 'river/display';
+import {cellCoordinates, changeText, dayText, flowText, fullDayText, fullTimeText, percentText, placeCoordinates, timeText} from 'wording/display';
 
 test.each([
   [1204.4, '1,204'],

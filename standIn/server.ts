@@ -5,11 +5,11 @@ import {AddressInfo} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 import pLimit from 'p-limit';
 
-import {answerFlood, cellFor, costOf} from 'tests/standIn/floodApi';
-import {answerSearch} from 'tests/standIn/geocodingApi';
-import {cellKey} from 'tests/standIn/grid';
-import {refusal, Reply} from 'tests/standIn/reply';
-import {River, Script, scriptRiver} from 'tests/standIn/rivers';
+import {answerFlood, cellFor, costOf} from 'standIn/floodApi';
+import {answerSearch} from 'standIn/geocodingApi';
+import {cellKey} from 'standIn/grid';
+import {refusal, Reply} from 'standIn/reply';
+import {River, Script, scriptRiver} from 'standIn/rivers';
 import {Point} from 'types/river';
 
 const MAX_OUTSTANDING = 5;
