@@ -23,5 +23,9 @@ export type StackRoutes = {
   About: undefined;
 };
 
+type RoutesWith<Params> = {[Name in keyof StackRoutes]: StackRoutes[Name] extends Params ? Name : never}[keyof StackRoutes];
+export type PlainRoute = RoutesWith<undefined>;
+export type WatchpointRoute = RoutesWith<WatchpointParams>;
+
 export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -4,7 +4,6 @@ import pLimit from 'p-limit';
 import {create} from 'zustand';
 
 import {TASK_NAME} from 'background/task';
-import {deleteStoredData} from 'store/deletion';
 import {storeBackgroundEnabled} from 'store/settings';
 import {useStore} from 'store/state';
 
@@ -34,10 +33,5 @@ export const reconcileRegistration = (): Promise<void> => changing(async () => u
 
 export const setBackgroundChecks = async (isEnabled: boolean): Promise<void> => {
   await storeBackgroundEnabled(isEnabled);
-  await reconcileRegistration();
-};
-
-export const deleteAllData = async (): Promise<void> => {
-  await deleteStoredData();
   await reconcileRegistration();
 };

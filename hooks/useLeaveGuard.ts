@@ -37,7 +37,7 @@ export const useLeaveGuard = (hasUnsavedInput: boolean, saveFirst?: () => Promis
     }
   }, [navigation]);
 
-  return {isAsking: heldAction !== null, stay, discard, leaveSaved};
+  return {isConfirming: heldAction !== null, stay, discard, leaveSaved};
 };
 
 export type LeaveGuard = ReturnType<typeof useLeaveGuard>;

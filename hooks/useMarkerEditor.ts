@@ -20,8 +20,8 @@ export const useMarkerEditor = ({id, marker}: Watchpoint) => {
   const {control, setValue, formState} = form;
   const [pctText, direction, wantsNotify] = useWatch({control, name: ['pct', 'direction', 'notify']});
   const isDenied = usePermission(permission => permission === 'denied');
-  const [hasAsked, setHasAsked] = useState(false);
-  const [isAsking, setIsAsking] = useState(false);
+  const [hasPrompted, setHasPrompted] = useState(false);
+  const [isPrompting, setIsPrompting] = useState(false);
   const guard = useLeaveGuard(formState.isDirty);
   const {leaveSaved} = guard;
 
@@ -30,11 +30,11 @@ export const useMarkerEditor = ({id, marker}: Watchpoint) => {
       if (!isOn) {
         return setValue('notify', false, {shouldDirty: true});
       }
-      setIsAsking(true);
+      setIsPrompting(true);
       void askPermission().then(permission => {
         setValue('notify', permission === 'granted', {shouldDirty: true});
-        setHasAsked(true);
-        setIsAsking(false);
+        setHasPrompted(true);
+        setIsPrompting(false);
       });
     },
     [setValue],
@@ -49,11 +49,11 @@ export const useMarkerEditor = ({id, marker}: Watchpoint) => {
     control,
     level: pct === undefined ? null : {pct, direction},
     // Permission can be withdrawn in system settings after the switch was turned on.
-    notify: isAsking || (wantsNotify && !isDenied),
-    isBlocked: isDenied && !isAsking && (hasAsked || wantsNotify),
+    notify: isPrompting || (wantsNotify && !isDenied),
+    isBlocked: isDenied && !isPrompting && (hasPrompted || wantsNotify),
     setNotify,
     submit,
-    canSave: !isSaving && !isAsking,
+    canSave: !isSaving && !isPrompting,
     remove: removal.mutate,
     writeError: removal.isError ? WRITE_FAILED : saveError,
     guard,

@@ -1,10 +1,7 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 
-import {StackRoutes} from 'routes';
-
-type PlainRoute = 'Search' | 'ComparePicker' | 'About';
-type WatchpointRoute = {[Name in keyof StackRoutes]: StackRoutes[Name] extends {id: string} ? Name : never}[keyof StackRoutes];
+import {PlainRoute, WatchpointRoute} from 'routes';
 
 /** A press handler that opens a screen. */
 export const useOpen = (...[name, id]: [name: PlainRoute] | [name: WatchpointRoute, id: string]): (() => void) => {

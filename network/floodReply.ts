@@ -6,6 +6,7 @@ import {tidyCell} from 'river/grid';
 import {findForecastStart, timelineFromColumns} from 'river/timeline';
 import {Failure} from 'types/failure';
 import {isoDateSchema, MAX_FLOW, Point, Timeline} from 'types/river';
+import {roundTo} from 'utils/numbers';
 
 const MAX_DAYS = 400;
 
@@ -34,7 +35,7 @@ export interface CellReply {
 }
 
 // The API gives two decimals. Holding to that keeps a speck of float noise from becoming a divisor.
-const readFlow = (value: number | null): number | null => (value === null || value < 0 ? null : Math.round(value * 100) / 100 + 0);
+const readFlow = (value: number | null): number | null => (value === null || value < 0 ? null : roundTo(value, 2));
 
 const readCell = (body: unknown, requestedAt: number): CellReply => {
   const {latitude, longitude, daily} = checkReply(cellSchema, body);

@@ -3,16 +3,15 @@ import {cross} from 'd3-array';
 
 import {reaches} from 'river/thresholds';
 import {Point} from 'types/river';
+import {roundTo} from 'utils/numbers';
 
 const GRID_STEP = 0.05;
 const GRID_LATITUDES = {south: -60, north: 90};
 const STEPS_AROUND = [-2, -1, 0, 1, 2];
 const FAR_CELL_KM = 5;
 
-const toThousandths = (degrees: number): number => Math.round(degrees * 1000) / 1000 + 0;
-
 /** Drops float32 noise, and wraps at the date line, since the API refuses a longitude beyond ±180. */
-export const tidyCell = ({lat, lon}: Point): Point => ({lat: toThousandths(lat), lon: toThousandths(Math.abs(lon) > 180 ? lon - Math.sign(lon) * 360 : lon)});
+export const tidyCell = ({lat, lon}: Point): Point => ({lat: roundTo(lat, 3), lon: roundTo(Math.abs(lon) > 180 ? lon - Math.sign(lon) * 360 : lon, 3)});
 
 export const isSameCell = (a: Point, b: Point): boolean => a.lat === b.lat && a.lon === b.lon;
 

@@ -19,7 +19,7 @@ export const deleteWatchpoint = async (id: string): Promise<void> => {
 };
 
 /** Removes keys, since `clear()` would drop the backup exclusion of the iOS folder. */
-export const deleteStoredData = async (): Promise<void> => {
+export const deleteAllData = async (): Promise<void> => {
   cancelRefreshes();
   await inWriteQueue(async ({settings}) => {
     const keys = await listOurKeys();

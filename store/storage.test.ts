@@ -207,7 +207,7 @@ describe('killed after any single write', () => {
     ['a note', () => phone.module('store/notes').saveNote('w1', 'New code')],
     ['a refresh', () => phone.module('store/refresh').refreshAll()],
     ['a delete', () => phone.module('store/deletion').deleteWatchpoint('w1')],
-    ['deleting everything', () => phone.module('store/deletion').deleteStoredData()],
+    ['deleting everything', () => phone.module('store/deletion').deleteAllData()],
   ])('of %s, each watchpoint is whole: as before, or as after', async (_, action) => {
     const run = async writesUntilKill => {
       phone.system.storage.clear();

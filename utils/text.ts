@@ -22,5 +22,3 @@ export const countCharacters = (text: string): number => countGraphemes(text);
 export const fitsIn = (text: string, limit: number): boolean => text.length <= limit || (text.length <= limit * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= limit);
 
 export const firstCharacters = (text: string, limit: number): string => Array.from(splitGraphemes(text)).slice(0, limit).join('');
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

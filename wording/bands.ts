@@ -2,8 +2,8 @@ import {flowDaysBefore, knownHistory} from 'river/context';
 import {MarkerLevel} from 'river/marker';
 import {BAND_THRESHOLDS, FLOWING_FROM, MIN_BASELINE_DAYS, reaches} from 'river/thresholds';
 import {Band, Context, Reading} from 'types/river';
-import {counted} from 'utils/text';
 import {changeSizeText, ChangeSpan, dayText, flowText, percentText} from 'wording/display';
+import {counted} from 'wording/plural';
 
 export const BAND_NAMES: Record<Band, string> = {
   steady: 'Steady',

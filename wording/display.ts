@@ -5,6 +5,7 @@ import {format as dateFormat} from 'date-fns/format';
 import {isPastLevel, MarkerLevel} from 'river/marker';
 import {BAND_THRESHOLDS} from 'river/thresholds';
 import {IsoDate, Point} from 'types/river';
+import {roundTo} from 'utils/numbers';
 
 export const FLOW_UNIT = 'm³/s';
 
@@ -49,7 +50,7 @@ export const changeText = (change: number, span: ChangeSpan): string => {
 export const distanceText = (km: number): string => `${tenths(km)} km`;
 
 // A plain hyphen, so that coordinates can be pasted into a map.
-const pointText = ({lat, lon}: Point, decimals: number): string => [lat, lon].map(degrees => (Number(degrees.toFixed(decimals)) + 0).toFixed(decimals)).join(', ');
+const pointText = ({lat, lon}: Point, decimals: number): string => [lat, lon].map(degrees => roundTo(degrees, decimals).toFixed(decimals)).join(', ');
 
 export const placeCoordinates = (place: Point): string => pointText(place, 4);
 

@@ -2,8 +2,8 @@ import {millisecondsInDay} from 'date-fns/constants';
 
 import {isInFuture, isStale, STALE_AFTER_HOURS} from 'river/freshness';
 import {FailureKind} from 'types/failure';
-import {counted} from 'utils/text';
 import {fullTimeText, timeText} from 'wording/display';
+import {counted} from 'wording/plural';
 
 export const NO_RIVER = 'No modeled river here';
 

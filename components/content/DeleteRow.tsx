@@ -13,17 +13,17 @@ interface Props {
 }
 
 export const DeleteRow = ({label, question, consequence, onDelete}: Props) => {
-  const [isAsking, setIsAsking] = useState(false);
-  const close = useCallback(() => setIsAsking(false), []);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const close = useCallback(() => setIsConfirming(false), []);
   const {mutate, reset, isPending, isError} = useMutation({mutationFn: onDelete, onSuccess: close});
   const ask = useCallback(() => {
     reset();
-    setIsAsking(true);
+    setIsConfirming(true);
   }, [reset]);
   return (
     <>
       <ActionRow label={label} icon="trash-outline" isDeleting onPress={ask} />
-      {isAsking && (
+      {isConfirming && (
         <ConfirmDialog
           title={question}
           message={consequence}

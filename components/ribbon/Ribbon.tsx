@@ -1,5 +1,4 @@
-import {least} from 'd3-array';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 
 import {Column, Row, Text} from 'components/core';
 import {gutterWidth, LabelStrip, tickText, ValueAxis} from 'components/ribbon/Axes';
@@ -7,9 +6,8 @@ import {chooseDateTicks, fitFrame, traceShapes} from 'components/ribbon/geometry
 import {Plot} from 'components/ribbon/Plot';
 import {Readout} from 'components/ribbon/Readout';
 import {ScrubSurface} from 'components/ribbon/ScrubSurface';
-import {createSelection} from 'components/ribbon/selection';
+import {useSelection} from 'components/ribbon/useSelection';
 import {useContentSize} from 'hooks/useContentSize';
-import {daysBetween} from 'river/days';
 import {MarkerLevel} from 'river/marker';
 import {plottedValue} from 'river/timeline';
 import {estimateTextWidth} from 'theme/typography';
@@ -35,23 +33,11 @@ const layOut = (timeline: Timeline, reference: number | null, width: number, fon
   return {gutter, frame, stops, shapes: traceShapes(timeline, frame), dateTicks: chooseDateTicks(timeline, frame, estimateTextWidth('28 Nov', 'caption', fontScale) * 1.35)};
 };
 
-/** Starts on the latest value. A day that the user chose stays chosen through a refresh or a change of span, or else the nearest does. */
-const useSelection = ({days, forecastStart}: Timeline, latestDate: IsoDate | null) => {
-  const [memory] = useState(() => new Map<'chosen', IsoDate>());
-  const selection = useMemo(() => {
-    const target = memory.get('chosen') ?? latestDate ?? forecastStart;
-    const nearest = least(days.keys(), index => Math.abs(daysBetween(target, days[index]?.date ?? target)));
-    return createSelection(nearest ?? 0);
-  }, [days, forecastStart, latestDate, memory]);
-  useEffect(() => selection.subscribe(({index}) => memory.set('chosen', days[index]?.date ?? forecastStart)), [selection, days, forecastStart, memory]);
-  return selection;
-};
-
 export const Ribbon = ({timeline, context: {baselineMedian, latestDate}, marker, today}: RibbonProps) => {
   const {width, fontScale} = useContentSize();
   const {gutter, frame, stops, shapes, dateTicks} = useMemo(() => layOut(timeline, baselineMedian, width, fontScale), [timeline, baselineMedian, width, fontScale]);
   const readouts = useMemo(() => timeline.days.map(day => describeDay(day, baselineMedian, marker)), [timeline, baselineMedian, marker]);
-  const selection = useSelection(timeline, latestDate);
+  const selection = useSelection(timeline.days, latestDate ?? timeline.forecastStart);
 
   return (
     <Column gap={6}>

@@ -1,12 +1,11 @@
-import {deleteAllData} from 'background/registration';
 import {MAX_PER_RUN} from 'background/task';
 import {ActionRow, RowGroup} from 'components/content/ActionRows';
 import {Card} from 'components/content/Card';
-import {DeleteRow} from 'components/content/DeleteRow';
 import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
 import {SwitchRow} from 'components/content/SwitchRow';
 import {Text} from 'components/core';
+import {DeleteAllRow} from 'components/settings/DeleteAllRow';
 import {useBackgroundChecks} from 'hooks/useBackgroundChecks';
 import {useOpen} from 'hooks/useOpen';
 import {timeText} from 'wording/display';
@@ -32,12 +31,7 @@ export const SettingsScreen = () => {
       </Card>
       <RowGroup>
         <ActionRow label="About and limitations" onPress={useOpen('About')} />
-        <DeleteRow
-          label="Delete all data"
-          question="Delete all data?"
-          consequence="Every watchpoint, note and marker is removed from this device, and background checks are turned off. This cannot be undone."
-          onDelete={deleteAllData}
-        />
+        <DeleteAllRow />
       </RowGroup>
     </Screen>
   );

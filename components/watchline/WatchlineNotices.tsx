@@ -8,8 +8,8 @@ import {usePermission} from 'store/permission';
 import {useRefreshProgress} from 'store/refresh';
 import {useStore} from 'store/state';
 import {CARD_GAP} from 'theme/layout';
-import {counted} from 'utils/text';
 import {describeDamage, FAILURE_CAUSES, NOTIFICATIONS_BLOCKED} from 'wording/failures';
+import {counted} from 'wording/plural';
 
 /** What concerns the whole list: damaged records, the provider's limit, and markers that cannot notify. */
 export const WatchlineNotices = () => {

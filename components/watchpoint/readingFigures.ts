@@ -1,8 +1,8 @@
 import {Figure} from 'components/content/Figures';
 import {historyOf} from 'river/timeline';
 import {Reading} from 'types/river';
-import {counted} from 'utils/text';
 import {dayText, flowText} from 'wording/display';
+import {counted} from 'wording/plural';
 
 export const NO_FIGURE = '—';
 

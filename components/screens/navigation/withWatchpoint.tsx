@@ -1,11 +1,11 @@
 import {ComponentType, useEffect} from 'react';
 
 import {useWatchpoint, WatchpointView} from 'hooks/useWatchpoint';
-import {ScreenProps} from 'routes';
+import {ScreenProps, WatchpointRoute} from 'routes';
 
 /** Looks up the route's watchpoint for a screen, and closes the screen once that watchpoint is gone. */
 export const withWatchpoint = (Content: ComponentType<WatchpointView>) =>
-  function WatchpointRoute({route, navigation}: ScreenProps<'Detail' | 'EditName' | 'Marker' | 'Note' | 'Brief'>) {
+  function WatchpointScreen({route, navigation}: ScreenProps<WatchpointRoute>) {
     const view = useWatchpoint(route.params.id);
     const isGone = view === null;
     useEffect(() => {
