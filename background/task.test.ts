@@ -74,6 +74,32 @@ test('the task settles at its deadline, even if storage never answers', async ()
   expect(await run).toBe(FAILED);
 });
 
+test('a run stops fetching before iOS’s limit, and what it missed goes first next time', async () => {
+  phone.store(watchpoints(20));
+  await phone.enableBackgroundChecks();
+  // Ten cells time out, and then each alone takes 5 s.
+  phone.standIn.misbehave('hang', {when: url => url.searchParams.get('latitude').includes(',')});
+  phone.standIn.misbehave(right => new Promise(resolve => setTimeout(() => resolve(right), 5000)));
+  phone.hurry(8);
+  expect(await phone.runTaskFromColdStart()).toBe(FAILED);
+  expect(phone.stored('settings').lastRunResult).toEqual({refreshed: 2, missed: 18, failure: 'interrupted'});
+  phone.standIn.behave();
+  expect(await fetchedInRun()).toEqual([...range(3, 21), 1, 2]);
+});
+
+test('40 markers, offline at every second run, are all checked within four runs, and the offline runs fail', async () => {
+  phone.store(watchpoints(40));
+  await phone.enableBackgroundChecks();
+  const results = [];
+  for (const isOffline of [true, false, true, false]) {
+    phone.standIn.misbehave('drop', {times: Number(isOffline)});
+    phone.elapsed += 12 * HOUR;
+    results.push(await phone.runTaskFromColdStart());
+  }
+  expect(results).toEqual([FAILED, SUCCESS, FAILED, SUCCESS]);
+  expect(range(1, 41).filter(number => phone.stored(`series/w${number}`).cache.fetchedAt < START)).toEqual([]);
+});
+
 test('a task left registered while the toggle is off fetches nothing', async () => {
   await phone.enableBackgroundChecks();
   phone.store(watchpoints(1), {backgroundEnabled: false});

@@ -16,22 +16,24 @@ const DEADLINE_MS = 25_000;
 
 const chooseForRun = (queue: Watchpoint[]): Watchpoint[] => [...queue.filter(({marker}) => marker?.notify), ...queue.filter(({marker}) => !marker?.notify)].slice(0, MAX_PER_RUN);
 
-const check = async (controller: AbortController): Promise<BackgroundTaskResult> => {
+const check = async (signal: AbortSignal): Promise<BackgroundTaskResult> => {
   if (!(await loadStore())) {
     return BackgroundTaskResult.Failed;
   }
-  if (useStore.getState().settings.backgroundEnabled) {
-    await refresh(chooseForRun, controller);
-    await recordBackgroundRun();
+  if (!useStore.getState().settings.backgroundEnabled) {
+    return BackgroundTaskResult.Success;
   }
-  return BackgroundTaskResult.Success;
+  const chosen = await refresh(chooseForRun, {priority: 'bulk', signal});
+  const failures = chosen.flatMap(({id}) => useStore.getState().series.get(id)?.lastError ?? []);
+  await recordBackgroundRun({refreshed: chosen.length - failures.length, missed: failures.length, failure: failures[0] ?? null});
+  return failures.length === 0 ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
 };
 
 const checkBeforeDeadline = (): Promise<BackgroundTaskResult> =>
   new Promise(resolve => {
     const controller = new AbortController();
     const timers = [setTimeout(() => controller.abort(), STOP_FETCHING_MS), setTimeout(() => resolve(BackgroundTaskResult.Failed), DEADLINE_MS)];
-    void check(controller)
+    void check(controller.signal)
       .then(resolve, () => resolve(BackgroundTaskResult.Failed))
       .finally(() => timers.forEach(clearTimeout));
   });

@@ -1,5 +1,8 @@
 export type Permission = 'granted' | 'denied';
 
+/** On Android the markers' channel can be turned off while the app's notifications are allowed. */
+export type Delivery = Permission | 'channel_blocked';
+
 export interface NotificationGateway {
   requestPermission(): Promise<Permission>;
   /** A second notification for the same watchpoint replaces the first. */
@@ -7,7 +10,7 @@ export interface NotificationGateway {
   /** False where the platform cannot notify at all. */
   readonly isSupported: boolean;
   /** Reads the permission without asking for it. */
-  checkPermission(): Promise<Permission>;
+  checkPermission(): Promise<Delivery>;
   dismiss(watchpointId: string): Promise<void>;
   dismissAll(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that stops listening. */

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import {NotificationGateway, Permission} from 'device/notificationGateway';
+import {CHANNEL_NAME} from 'wording/notifying';
 
 const CHANNEL_ID = 'markers';
 
@@ -10,7 +11,7 @@ Notifications.setNotificationHandler({
 });
 
 // Android shows no permission prompt until a channel exists. On iOS this does nothing.
-const createChannel = () => Notifications.setNotificationChannelAsync(CHANNEL_ID, {name: 'Marker crossings', importance: Notifications.AndroidImportance.DEFAULT});
+const createChannel = () => Notifications.setNotificationChannelAsync(CHANNEL_ID, {name: CHANNEL_NAME, importance: Notifications.AndroidImportance.DEFAULT});
 
 const readPermission = ({status}: {status: string}): Permission => (status === 'granted' ? 'granted' : 'denied');
 
@@ -22,7 +23,12 @@ export const notifications: NotificationGateway = {
     return readPermission(await Notifications.requestPermissionsAsync({ios: {allowAlert: true, allowSound: true, allowBadge: false}}));
   },
 
-  checkPermission: async () => readPermission(await Notifications.getPermissionsAsync()),
+  async checkPermission() {
+    const permission = readPermission(await Notifications.getPermissionsAsync());
+    // iOS has no channels, and gives null.
+    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+    return permission === 'granted' && channel?.importance === Notifications.AndroidImportance.NONE ? 'channel_blocked' : permission;
+  },
 
   async notify(title, body, watchpointId) {
     await createChannel();

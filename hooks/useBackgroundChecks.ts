@@ -1,19 +1,9 @@
-import {useMutation} from '@tanstack/react-query';
-
-import {setBackgroundChecks, useRegistration} from 'background/registration';
+import {setBackgroundChecks} from 'background/registration';
+import {useEagerMutation} from 'hooks/useEagerMutation';
 import {useStore} from 'store/state';
-import {WRITE_FAILED} from 'wording/failures';
 
 export const useBackgroundChecks = () => {
-  const {backgroundEnabled, lastBackgroundRun} = useStore(state => state.settings);
-  const registration = useRegistration();
-  const {mutate, isError, isPending, variables} = useMutation({mutationFn: setBackgroundChecks});
-  const refusal = `The system did not ${backgroundEnabled ? 'accept' : 'remove'} the background task. The app tries again each time you open it.`;
-  return {
-    isOn: isPending ? variables : backgroundEnabled,
-    setOn: mutate,
-    isRestricted: registration === 'restricted',
-    lastRun: lastBackgroundRun,
-    problem: isError ? WRITE_FAILED : registration === 'refused' ? refusal : null,
-  };
+  const isEnabled = useStore(state => state.settings.backgroundEnabled);
+  const {start, pending, isError} = useEagerMutation(setBackgroundChecks);
+  return {isOn: pending?.value ?? isEnabled, setOn: start, hasWriteFailed: isError};
 };

@@ -11,7 +11,7 @@ const cellQuery = (purpose: 'nearest' | 'offer', point: Point | undefined) =>
   queryOptions({
     queryKey: [purpose, point?.lat, point?.lon],
     // The signal cancels a request that the user has moved on from, so fast switching cannot pile them up.
-    queryFn: point ? async ({signal}): Promise<CellReading | undefined> => (await fetchCells([point], signal))[0] : skipToken,
+    queryFn: point ? async ({signal}): Promise<CellReading | undefined> => (await fetchCells([point], {priority: 'now', signal}))[0] : skipToken,
   });
 
 const surroundingsQuery = (place: Point, nearest: Point | undefined) =>

@@ -4,19 +4,19 @@ import {useShallow} from 'zustand/react/shallow';
 
 import {relativeTimeline} from 'river/compare';
 import {unpackReading} from 'store/series';
-import {useStore} from 'store/state';
+import {listWatchpoints, useStore} from 'store/state';
 
 /** The compared watchpoints in slot order, and the timelines that their shared axes must fit. */
 export const useCompareBoard = () => {
   const ids = useStore(
-    useShallow(({watchpoints}) =>
+    useShallow(state =>
       sort(
-        Object.values(watchpoints).filter(({compareSlot}) => compareSlot !== null),
+        listWatchpoints(state).filter(({compareSlot}) => compareSlot !== null),
         ({compareSlot}) => compareSlot,
       ).map(({id}) => id),
     ),
   );
-  const caches = useStore(useShallow(({series}) => ids.map(id => series[id]?.cache)));
+  const caches = useStore(useShallow(({series}) => ids.map(id => series.get(id)?.cache)));
   return useMemo(() => {
     const rows = ids.map((id, index) => {
       const reading = unpackReading(caches[index]);

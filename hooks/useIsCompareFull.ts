@@ -5,5 +5,5 @@ import {useStore} from 'store/state';
 
 export const useIsCompareFull = (): boolean => {
   const watchpoints = useStore(state => state.watchpoints);
-  return useMemo(() => lowestFreeSlot(Object.values(watchpoints)) === null, [watchpoints]);
+  return useMemo(() => lowestFreeSlot([...watchpoints.values()]) === null, [watchpoints]);
 };

@@ -32,7 +32,7 @@ export const useMarkerEditor = ({id, marker}: Watchpoint) => {
       }
       setIsPrompting(true);
       void askPermission().then(permission => {
-        setValue('notify', permission === 'granted', {shouldDirty: true});
+        setValue('notify', permission !== 'denied', {shouldDirty: true});
         setHasPrompted(true);
         setIsPrompting(false);
       });

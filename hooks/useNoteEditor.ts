@@ -1,37 +1,49 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import pLimit from 'p-limit';
 import {useCallback, useEffect, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {AppState} from 'react-native';
+import {createStore, useStore as useSelected} from 'zustand';
 
 import {useAfterPause} from 'hooks/useAfterPause';
 import {useLeaveGuard} from 'hooks/useLeaveGuard';
 import {saveNote} from 'store/notes';
 import {useStore} from 'store/state';
+import {keepBoth} from 'utils/keepBoth';
 import {noteFormSchema} from 'wording/inputs';
 
 const TYPING_PAUSE_MS = 800;
 
+// One at a time, or a save would take the one before it for a change made elsewhere.
+const inTurn = pLimit(1);
+
 /** Saves after a pause in typing, on leaving the screen, and when the app leaves the front. */
 export const useNoteEditor = (id: string) => {
-  // What this editor last stored, so that an untouched one never writes over a note changed in another browser tab.
-  const [storedText, setStoredText] = useState(() => useStore.getState().notes[id]?.text ?? '');
-  const {control, getValues} = useForm({resolver: zodResolver(noteFormSchema), mode: 'onChange', defaultValues: {text: storedText}});
+  // The stored text that this editor has seen.
+  const [base] = useState(() => createStore(() => useStore.getState().notes.get(id)?.text ?? ''));
+  const {control, getValues, setValue} = useForm({resolver: zodResolver(noteFormSchema), mode: 'onChange', defaultValues: {text: base.getState()}});
   const text = useWatch({control, name: 'text'});
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const [wasChangedElsewhere, setWasChangedElsewhere] = useState(false);
 
-  const save = useCallback(async () => {
-    const note = noteFormSchema.safeParse(getValues()).data;
-    if (!note || note.text === storedText) {
-      return note !== undefined;
-    }
-    const isSaved = await saveNote(id, note.text).then(
-      () => true,
-      () => false,
-    );
-    setHasWriteFailed(!isSaved);
-    setStoredText(before => (isSaved ? note.text : before));
-    return isSaved;
-  }, [getValues, id, storedText]);
+  const save = useCallback(
+    () =>
+      inTurn(async () => {
+        const typed = getValues('text');
+        if (typed === base.getState() || !noteFormSchema.safeParse({text: typed}).success) {
+          return typed === base.getState();
+        }
+        const stored = await saveNote(id, typed, base.getState()).catch(() => null);
+        setHasWriteFailed(stored === null);
+        if (stored !== null && stored !== typed) {
+          setValue('text', keepBoth(stored, getValues('text')));
+          setWasChangedElsewhere(true);
+        }
+        base.setState(stored ?? base.getState(), true);
+        return stored !== null;
+      }),
+    [base, getValues, setValue, id],
+  );
 
   useAfterPause(text, TYPING_PAUSE_MS, save);
 
@@ -41,6 +53,6 @@ export const useNoteEditor = (id: string) => {
     return () => subscription.remove();
   }, [save]);
 
-  const isUnsaved = text !== storedText;
-  return {control, text, isUnsaved, hasWriteFailed: hasWriteFailed && isUnsaved, guard: useLeaveGuard(isUnsaved, save)};
+  const isUnsaved = text !== useSelected(base);
+  return {control, text, isUnsaved, hasWriteFailed: hasWriteFailed && isUnsaved, wasChangedElsewhere, guard: useLeaveGuard(isUnsaved, save)};
 };

@@ -14,9 +14,9 @@ export interface WatchpointView {
 
 /** Follows one watchpoint alone, so the number saved does not matter. Null once it is deleted. */
 export const useWatchpoint = (id: string): WatchpointView | null => {
-  const watchpoint = useStore(state => state.watchpoints[id]);
-  const cache = useStore(state => state.series[id]?.cache);
-  const lastError = useStore(state => state.series[id]?.lastError ?? null);
+  const watchpoint = useStore(state => state.watchpoints.get(id));
+  const cache = useStore(state => state.series.get(id)?.cache);
+  const lastError = useStore(state => state.series.get(id)?.lastError ?? null);
   const reading = useMemo(() => unpackReading(cache), [cache]);
   return watchpoint ? {watchpoint, reading, lastError} : null;
 };

@@ -1,17 +1,32 @@
 import {mean} from 'd3-array';
 
-import {CellReply, readCells} from 'network/floodReply';
+import {readCells} from 'network/floodReply';
+import {throughGate, Turn} from 'network/gate';
 import {FLOOD_URL} from 'network/hosts';
-import {CELL_COST, spendQuota} from 'network/quota';
+import {costOf} from 'network/quota';
 import {getJson} from 'network/request';
 import {deriveContext} from 'river/context';
 import {FORECAST_DAYS, HISTORY_DAYS} from 'river/days';
-import {cellsAround} from 'river/grid';
+import {cellsAround, distanceKm, isFarCell} from 'river/grid';
+import {Failure} from 'types/failure';
 import {CellMean, Point, Reading} from 'types/river';
 
+interface Query {
+  daily: string[];
+  dayCount: number;
+  dates: Record<string, string | number>;
+  timeLimitMs?: number;
+}
+
 // No `timezone` is sent: east of UTC it shifts the values by a day.
-const FULL_WINDOW = {daily: 'river_discharge,river_discharge_median,river_discharge_p25,river_discharge_p75', past_days: HISTORY_DAYS, forecast_days: FORECAST_DAYS};
-const HISTORY_ONLY = {daily: 'river_discharge', past_days: HISTORY_DAYS, forecast_days: 0};
+const recentDays = (daily: string[], forecastDays: number): Query => ({
+  daily,
+  dayCount: HISTORY_DAYS + forecastDays,
+  dates: {past_days: HISTORY_DAYS, forecast_days: forecastDays},
+});
+
+const FULL_WINDOW = recentDays(['river_discharge', 'river_discharge_median', 'river_discharge_p25', 'river_discharge_p75'], FORECAST_DAYS);
+const HISTORY_ONLY = recentDays(['river_discharge'], 0);
 
 export interface CellReading {
   cell: Point;
@@ -19,22 +34,35 @@ export interface CellReading {
   reading: Reading | null;
 }
 
-const requestCells = async (points: Point[], window: typeof FULL_WINDOW, cellCost: number, signal?: AbortSignal): Promise<CellReply[]> => {
-  const requestedAt = Date.now();
-  const coordinates = {latitude: points.map(point => point.lat).join(), longitude: points.map(point => point.lon).join()};
-  const body = await getJson(FLOOD_URL, {...coordinates, ...window}, signal);
-  spendQuota(points.length * cellCost);
-  return readCells(body, points.length, requestedAt);
+const ask = (points: Point[], {daily, dayCount, dates, timeLimitMs}: Query, turn: Turn): Promise<{body: unknown; requestedAt: number}> =>
+  throughGate(costOf(points.length, daily.length, dayCount), turn, async signal => {
+    const requestedAt = Date.now();
+    const coordinates = {latitude: points.map(point => point.lat).join(), longitude: points.map(point => point.lon).join()};
+    return {body: await getJson(FLOOD_URL, {...coordinates, daily: daily.join(), ...dates}, signal, timeLimitMs), requestedAt};
+  });
+
+/** A reply belongs to the cell that was asked for. One that names a distant cell may be another river's. */
+const checkLabels = <Reply extends {cell: Point}>(asked: Point[], replies: Reply[]): Reply[] => {
+  if (replies.some(({cell}, index) => isFarCell(distanceKm(cell, asked[index] ?? cell)))) {
+    throw new Failure('garbled');
+  }
+  return replies;
 };
 
 /** The nearest cell to each point, in order. */
-export const fetchCells = async (points: Point[], signal?: AbortSignal): Promise<CellReading[]> => {
-  const replies = await requestCells(points, FULL_WINDOW, CELL_COST.full, signal);
+export const fetchCells = async (points: Point[], turn: Turn): Promise<CellReading[]> => {
+  const {body, requestedAt} = await ask(points, FULL_WINDOW, turn);
   const fetchedAt = Date.now();
-  return replies.map(({cell, timeline}) => ({cell, reading: timeline && {fetchedAt, timeline, context: deriveContext(timeline)}}));
+  return readCells(body, points.length, requestedAt).map(({cell, timeline}) => ({cell, reading: timeline && {fetchedAt, timeline, context: deriveContext(timeline)}}));
 };
 
+export const fetchKnownCells = async (cells: Point[], turn: Turn): Promise<CellReading[]> => checkLabels(cells, await fetchCells(cells, turn));
+
 export const fetchMeansAround = async (centre: Point): Promise<CellMean[]> => {
-  const replies = await requestCells(cellsAround(centre), HISTORY_ONLY, CELL_COST.dischargeOnly);
-  return replies.map(({cell, timeline}) => ({cell, meanFlow: mean(timeline?.days ?? [], day => day.discharge) ?? null}));
+  const cells = cellsAround(centre);
+  if (cells.length === 0) {
+    return [];
+  }
+  const {body, requestedAt} = await ask(cells, HISTORY_ONLY, {priority: 'now'});
+  return readCells(body, cells.length, requestedAt).map(({cell, timeline}) => ({cell, meanFlow: mean(timeline?.days ?? [], day => day.discharge) ?? null}));
 };

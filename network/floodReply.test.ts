@@ -22,6 +22,13 @@ test('any other length splits at the UTC date of the request: in Auckland at 09:
   expect(deriveContext(timeline).latestDate).toBe('2027-01-05');
 });
 
+test.each(['2027-11-23', '2026-12-03', '2025-11-23'])('with the clock at %s, a reply one row short turns no forecast day into history', clock => {
+  for (const start of ['2026-08-23', '2026-08-24']) {
+    const {timeline} = read(floodReply(start, {river_discharge: days(121, 10)}), Date.parse(clock));
+    expect(['2026-11-21', '2026-11-22']).toContain(deriveContext(timeline).latestDate);
+  }
+});
+
 test('a longer reply is cut to 92 days of history and 30 of forecast', () => {
   const {timeline} = read(floodReply('2026-05-01', {river_discharge: days(400, 10)}));
   expect([timeline.days[0].date, timeline.days.at(-1).date]).toEqual(['2026-08-23', '2026-12-22']);

@@ -54,7 +54,7 @@ const readCell = (body: unknown, requestedAt: number): CellReply => {
   };
   const timeline = timelineFromColumns({
     start,
-    forecastStart: findForecastStart(daily.time, requestedAt),
+    forecastStart: findForecastStart(start, dayCount, requestedAt),
     discharge: byDay(daily.river_discharge),
     median: byDay(daily.river_discharge_median),
     p25: byDay(daily.river_discharge_p25),

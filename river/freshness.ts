@@ -5,6 +5,7 @@ import {Series} from 'types/records';
 import {IsoDate, Reading} from 'types/river';
 
 export const STALE_AFTER_HOURS = 36;
+export const CHECKS_OVERDUE_HOURS = 48;
 const DUE_AFTER = 12 * millisecondsInHour;
 const RETRY_AFTER = 15 * millisecondsInMinute;
 const CLOCK_DRIFT = 10 * millisecondsInMinute;
@@ -16,13 +17,23 @@ export const isInFuture = (instant: number, now: number): boolean => instant - n
 export const isStale = (fetchedAt: number, now: number): boolean => now - fetchedAt > STALE_AFTER_HOURS * millisecondsInHour || isInFuture(fetchedAt, now);
 
 /** A time in the future counts as never, or a clock set back would starve the watchpoint. */
-export const lastAttempt = (series: Series | undefined, now: number): number => (!series || isInFuture(series.attemptedAt, now) ? 0 : series.attemptedAt);
+const unlessInFuture = (instant: number | null | undefined, now: number): number => (instant && !isInFuture(instant, now) ? instant : 0);
+
+const retryTime = (series: Series | undefined, now: number): number => {
+  const failedAt = unlessInFuture(series?.failedAloneAt, now);
+  return failedAt && failedAt + RETRY_AFTER;
+};
+
+/** Its place in the queue. A cell that failed alone stands behind those served in the same run, and still moves up in time. */
+export const turnTime = (series: Series | undefined, now: number): number => retryTime(series, now) || unlessInFuture(series?.cache?.fetchedAt, now);
 
 export const isDueInFront = (series: Series | undefined, now: number): boolean => {
-  const fetchedAt = series?.cache?.fetchedAt ?? 0;
-  const isOld = now - fetchedAt > DUE_AFTER || modelDay(fetchedAt) < modelDay(now) || isInFuture(fetchedAt, now);
-  return isOld && now - lastAttempt(series, now) >= RETRY_AFTER;
+  const fetchedAt = unlessInFuture(series?.cache?.fetchedAt, now);
+  const isOld = now - fetchedAt > DUE_AFTER || modelDay(fetchedAt) < modelDay(now);
+  return (isOld || series?.status === 'failed') && now >= retryTime(series, now);
 };
+
+export const areChecksOverdue = (workedAt: number | null, now: number): boolean => now - unlessInFuture(workedAt, now) > CHECKS_OVERDUE_HOURS * millisecondsInHour;
 
 /** The age of the latest value in days, when it is older than the model's usual lag. */
 export const overdueDays = ({timeline, context}: Reading, today: IsoDate): number | null => {

@@ -1,4 +1,4 @@
-import {FORECAST_DAYS, HISTORY_DAYS, modelDay, shiftDay} from 'river/days';
+import {daysBetween, FORECAST_DAYS, HISTORY_DAYS, modelDay, shiftDay} from 'river/days';
 import {DayValue, IsoDate, Timeline} from 'types/river';
 
 type Column = (number | null)[];
@@ -13,9 +13,16 @@ export interface DayColumns {
   p75: Column;
 }
 
-/** A full reply carries the model's own "today", which beats a phone's clock. */
-export const findForecastStart = (dates: IsoDate[], requestedAt: number): IsoDate =>
-  (dates.length === HISTORY_DAYS + FORECAST_DAYS ? dates[HISTORY_DAYS] : undefined) ?? modelDay(requestedAt);
+/**
+ * A full reply carries the model's own "today", which beats a phone's clock. Any other splits at the day of the request,
+ * unless a long reply shows that the clock is wrong: its last days are then the forecast that was asked for.
+ */
+export const findForecastStart = (first: IsoDate, dayCount: number, requestedAt: number): IsoDate => {
+  const fullLength = HISTORY_DAYS + FORECAST_DAYS;
+  const byClock = daysBetween(first, modelDay(requestedAt));
+  const isClockWrong = dayCount > HISTORY_DAYS && (byClock < 0 || byClock > (dayCount > fullLength ? dayCount : HISTORY_DAYS));
+  return shiftDay(first, dayCount === fullLength || isClockWrong ? dayCount - FORECAST_DAYS : byClock);
+};
 
 const readDay = (columns: DayColumns, row: number): DayValue => {
   const date = shiftDay(columns.start, row);

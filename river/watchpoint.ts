@@ -1,7 +1,7 @@
 import {distanceKm, isSameCell} from 'river/grid';
-import {advanceMarker, restartMarker} from 'river/marker';
+import {advanceMarker} from 'river/marker';
 import {Watchpoint} from 'types/records';
-import {Context, Point} from 'types/river';
+import {Point, Reading} from 'types/river';
 
 export type CellLocation = Pick<Watchpoint, 'cellLat' | 'cellLon' | 'cellDistanceKm'>;
 
@@ -9,11 +9,11 @@ export const cellOf = ({cellLat, cellLon}: CellLocation): Point => ({lat: cellLa
 
 export const locateCell = (place: Point, cell: Point): CellLocation => ({cellLat: cell.lat, cellLon: cell.lon, cellDistanceKm: distanceKm(place, cell)});
 
-/** What a good reply does to a watchpoint. A reply from another cell is another series, so it crosses no marker. */
-export const afterReply = (watchpoint: Watchpoint, cell: Point, context: Context): Watchpoint => {
-  const {marker, placeLat, placeLon} = watchpoint;
-  if (!isSameCell(cell, cellOf(watchpoint))) {
-    return {...watchpoint, ...locateCell({lat: placeLat, lon: placeLon}, cell), marker: marker && restartMarker(marker, context)};
-  }
-  return marker ? {...watchpoint, marker: advanceMarker(marker, context)} : watchpoint;
+export const placeOf = ({placeLat, placeLon}: Watchpoint): Point => ({lat: placeLat, lon: placeLon});
+
+/** What a good reply from the same river does to a watchpoint. It takes over the provider's label for the cell, and the marker carries on. */
+export const afterReply = (watchpoint: Watchpoint, cell: Point, reading: Reading): Watchpoint => {
+  const marker = watchpoint.marker && advanceMarker(watchpoint.marker, reading);
+  const labelled = isSameCell(cell, cellOf(watchpoint)) ? watchpoint : {...watchpoint, ...locateCell(placeOf(watchpoint), cell)};
+  return marker === watchpoint.marker ? labelled : {...labelled, marker};
 };

@@ -4,7 +4,7 @@ import {millisecondsInDay} from 'date-fns/constants';
 import {cellKey, centreOf, GridCell, offset, snap} from 'standIn/grid';
 import {FAR_CELL, FAR_CELL_TOWN, TOWNS} from 'standIn/places';
 import {json, refusal, Reply} from 'standIn/reply';
-import {DayFlows, generateRiver, NO_VALUES, noise, River} from 'standIn/rivers';
+import {DayFlows, generateRiver, NO_VALUES, noise, River, withPastRank} from 'standIn/rivers';
 import {Point} from 'types/river';
 
 const VARIABLES: Record<string, keyof DayFlows> = {river_discharge: 'discharge', river_discharge_median: 'median', river_discharge_p25: 'p25', river_discharge_p75: 'p75'};
@@ -20,12 +20,13 @@ export const cellFor = (point: Point): GridCell | null => snap(point.lat === FAR
 
 const riverIn = (cell: GridCell, today: number): River => {
   const seed = noise(cell.column, cell.row);
-  for (const [index, {latitude, longitude, terrain}] of TOWNS.entries()) {
+  for (const [index, {latitude, longitude, terrain, pastRank}] of TOWNS.entries()) {
     const {east, north} = offset(snap({lat: latitude, lon: longitude}) ?? cell, cell);
     if (Math.abs(east) <= TERRAIN_REACH && Math.abs(north) <= TERRAIN_REACH) {
       const size = terrain?.(east, north);
       // Cells near one town share its weather.
-      return size === null ? () => NO_VALUES : generateRiver(size ?? 0.05 + seed * 0.5, index + 1, today);
+      const river = generateRiver(size ?? 0.05 + seed * 0.5, index + 1, today);
+      return size === null ? () => NO_VALUES : size && pastRank !== undefined ? withPastRank(river, pastRank) : river;
     }
   }
   return generateRiver(10 ** (seed * 4), seed * 1000, today);
@@ -33,11 +34,19 @@ const riverIn = (cell: GridCell, today: number): River => {
 
 const readNumbers = (text: string | null) => (text ? text.split(',').map(Number) : []);
 
-const readRequest = (params: URLSearchParams) => ({
+const dayNumber = (instant: number) => Math.floor(instant / millisecondsInDay);
+
+/** Counted from today. */
+const readDays = (params: URLSearchParams, today: number): number[] => {
+  const [start, end] = ['start_date', 'end_date'].map(name => dayNumber(Date.parse(params.get(name) ?? '')) - today);
+  return params.has('start_date') ? range(start ?? 0, (end ?? 0) + 1) : range(-Number(params.get('past_days') ?? 0), Number(params.get('forecast_days') ?? 92));
+};
+
+const readRequest = (params: URLSearchParams, today = 0) => ({
   latitudes: readNumbers(params.get('latitude')),
   longitudes: readNumbers(params.get('longitude')),
   variables: params.get('daily')?.split(',') ?? [],
-  days: range(-Number(params.get('past_days') ?? 0), Number(params.get('forecast_days') ?? 92)),
+  days: readDays(params, today),
 });
 
 /** How many calls the provider counts this request as. */
@@ -47,7 +56,8 @@ export const costOf = (params: URLSearchParams): number => {
 };
 
 export const answerFlood = (params: URLSearchParams, {now, scripted}: World): Reply => {
-  const {latitudes, longitudes, variables, days} = readRequest(params);
+  const today = dayNumber(now);
+  const {latitudes, longitudes, variables, days} = readRequest(params, today);
   const points = latitudes.map((lat, index) => ({lat, lon: longitudes[index] ?? NaN}));
   if (points.length === 0 || latitudes.length !== longitudes.length || !points.every(({lat, lon}) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
     return refusal(400, 'Latitude must be in range of -90 to 90°, and longitude of -180 to 180°.');
@@ -55,11 +65,13 @@ export const answerFlood = (params: URLSearchParams, {now, scripted}: World): Re
   if (!variables.every(variable => variable in VARIABLES)) {
     return refusal(400, 'Unknown daily variable.');
   }
+  if (params.has('start_date') && (params.has('past_days') || params.has('forecast_days'))) {
+    return refusal(400, 'Dates cannot be combined with past_days or forecast_days.');
+  }
   const cells = points.flatMap(point => cellFor(point) ?? []);
   if (cells.length < points.length) {
     return refusal(400, 'No data is available for this location');
   }
-  const today = Math.floor(now / millisecondsInDay);
   const time = days.map(day => new Date((today + day) * millisecondsInDay).toISOString().slice(0, 10));
   const replies = cells.map((cell, index) => {
     const flows = days.map(scripted.get(cellKey(cell)) ?? riverIn(cell, today));

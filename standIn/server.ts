@@ -1,4 +1,3 @@
-import {sum} from 'd3-array';
 import {once} from 'node:events';
 import {createServer, ServerResponse} from 'node:http';
 import {AddressInfo} from 'node:net';
@@ -8,15 +7,16 @@ import pLimit from 'p-limit';
 import {answerFlood, cellFor, costOf} from 'standIn/floodApi';
 import {answerSearch} from 'standIn/geocodingApi';
 import {cellKey} from 'standIn/grid';
+import {Quota} from 'standIn/quota';
 import {refusal, Reply} from 'standIn/reply';
 import {River, Script, scriptRiver} from 'standIn/rivers';
 import {Point} from 'types/river';
 
 const MAX_OUTSTANDING = 5;
-const CALLS_PER_MINUTE = 600;
+const DRIP_MS = 20;
 
-/** What to do in place of the right reply. A function gets that reply to spoil or delay. */
-export type Fault = 'hang' | 'drop' | Reply | ((right: Reply) => Reply | Promise<Reply>);
+/** What to do in place of the right reply. A drip never ends and is never idle. A function gets that reply to spoil or delay. */
+export type Fault = 'hang' | 'drip' | 'drop' | Reply | ((right: Reply) => Reply | Promise<Reply>);
 
 export interface FaultScope {
   when?: (url: URL) => boolean;
@@ -30,12 +30,14 @@ export class StandIn {
   /** How many requests it has refused for being too many, unprompted. */
   rateLimited = 0;
   mostOutstanding = 0;
+  /** The `Cache-Control` header of each request. */
+  cacheControls: (string | undefined)[] = [];
+  readonly quota = new Quota(() => performance.now());
   latencyMs = 0;
   clock: () => number = () => Date.now();
 
   private scripted = new Map<string, River>();
   private faults: ({fault: Fault} & Required<FaultScope>)[] = [];
-  private spent: {at: number; cost: number}[] = [];
   private outstanding = 0;
   private readonly oneAtATime = pLimit(1);
   private readonly server = createServer((request, response) => void this.serve(new URL(request.url ?? '/', this.url), response));
@@ -80,12 +82,9 @@ export class StandIn {
     return {arrived, release};
   }
 
-  resetQuota(): void {
-    this.spent = [];
-  }
-
   private async serve(url: URL, response: ServerResponse): Promise<void> {
     this.requests.push(url);
+    this.cacheControls.push(response.req.headers['cache-control']);
     const closed = once(response, 'close');
     const send = ({status, body}: Reply) =>
       response.writeHead(status, {'content-type': body.startsWith('<') ? 'text/html' : 'application/json; charset=utf-8', 'access-control-allow-origin': '*'}).end(body);
@@ -98,6 +97,9 @@ export class StandIn {
       const fault = planned?.fault ?? right();
       if (fault === 'drop') {
         response.destroy();
+      } else if (fault === 'drip') {
+        const timer = setInterval(() => response.write(' '), DRIP_MS);
+        void closed.then(() => clearInterval(timer));
       } else if (fault !== 'hang') {
         void Promise.resolve(typeof fault === 'function' ? fault(right()) : fault).then(send);
       }
@@ -107,14 +109,12 @@ export class StandIn {
     if (url.pathname !== '/v1/flood') {
       return answer(() => (url.pathname === '/v1/search' ? answerSearch(url.searchParams) : refusal(404, 'Not Found')));
     }
-    const cost = costOf(url.searchParams);
-    this.spent = this.spent.filter(({at}) => performance.now() - at < 60_000);
-    if (this.outstanding >= MAX_OUTSTANDING || sum(this.spent, call => call.cost) + cost > CALLS_PER_MINUTE) {
+    const reason = this.outstanding >= MAX_OUTSTANDING ? 'Too many concurrent requests' : this.quota.charge(costOf(url.searchParams));
+    if (reason !== null) {
       this.rateLimited += 1;
-      send(refusal(429, 'Too many requests'));
+      send(refusal(429, reason));
       return;
     }
-    this.spent.push({at: performance.now(), cost});
     this.outstanding += 1;
     this.mostOutstanding = Math.max(this.mostOutstanding, this.outstanding);
     await this.oneAtATime(() => answer(() => answerFlood(url.searchParams, {now: this.clock(), scripted: this.scripted})));

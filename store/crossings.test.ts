@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {endingAt, sampleCell, sampleMarker} from 'tests/sampleData';
 import {phone} from 'tests/support/phone';
 import {RecordingGateway} from 'tests/support/RecordingGateway';
+import {refresh} from 'tests/support/user';
 
 const refreshAll = () => phone.module('store/refresh').refreshAll();
 
@@ -16,7 +17,7 @@ test('one notification a crossing, for any sequence of values, failures and rest
     fc.asyncProperty(fc.array(step, {minLength: 4, maxLength: 9}), async steps => {
       const notifications = new RecordingGateway();
       const restart = () => phone.boot({'device/notifications': {notifications}});
-      phone.standIn.resetQuota();
+      phone.standIn.quota.reset();
       phone.system.storage.clear();
       phone.store([{marker: sampleMarker({lastSide: null})}]);
       await restart();
@@ -61,11 +62,14 @@ test.each([1, 2, 3])('killed after write %d of a crossing, the tray ends with th
   expect(phone.stored('watchpoint/w1').marker).toMatchObject({lastSide: 'above', pending: null, lastNotifiedAt: expect.any(Number)});
 });
 
-test('if the flag cannot be cleared, the repeat replaces the first notification', async () => {
-  phone.store([{marker: sampleMarker({lastSide: 'above', pending: {latest: 155, latestDate: '2026-11-22', pctOfMedian: 155}})}]);
+test('if the flag cannot be cleared, that process sends it once, and the next one replaces it', async () => {
+  phone.store([{marker: sampleMarker({lastSide: 'above', pending: {flow: 155, date: '2026-11-22', pctOfMedian: 155, backBy: null}})}]);
   phone.system.permission = 'granted';
   phone.system.failWrite = () => true;
   await phone.launch();
+  await refresh();
+  await refresh();
+  expect(phone.system.sent).toHaveLength(1);
   phone.system.failWrite = () => false;
   await phone.launch();
   expect(phone.system.tray.size).toBe(1);

@@ -2,29 +2,34 @@ import pLimit from 'p-limit';
 
 import {notifications} from 'device/notifications';
 import {IS_SAMPLE} from 'network/hosts';
-import {useStore} from 'store/state';
+import {listWatchpoints, useStore} from 'store/state';
 import {editWatchpoint} from 'store/watchpoints';
 import {SAMPLE_DATA} from 'wording/limitations';
 import {announceCrossing} from 'wording/marker';
 
 const announcing = pLimit(1);
 
+/** The crossing that this process has sent for each watchpoint whose flag is not yet cleared, as on a full disk. */
+const alreadySent = new Map<string, string>();
+
 const announce = async (id: string): Promise<void> => {
   // Without permission the call would resolve and show nothing. The crossing is dropped, or it would surface weeks later.
   const isAllowed = (await notifications.checkPermission()) === 'granted';
-  const watchpoint = useStore.getState().watchpoints[id];
-  const crossing = watchpoint?.marker?.pending;
-  if (!watchpoint?.marker || !crossing) {
+  const watchpoint = useStore.getState().watchpoints.get(id);
+  if (!watchpoint?.marker?.pending) {
     return;
   }
-  if (isAllowed) {
-    const {title, body} = announceCrossing(watchpoint.name, watchpoint.marker, crossing);
+  const crossing = JSON.stringify(watchpoint.marker.pending);
+  if (isAllowed && alreadySent.get(id) !== crossing) {
+    const {title, body} = announceCrossing(watchpoint.name, watchpoint.marker, watchpoint.marker.pending);
     await notifications.notify(IS_SAMPLE ? `${SAMPLE_DATA} · ${title}` : title, body, id);
+    alreadySent.set(id, crossing);
   }
   await editWatchpoint(id, ({marker}) =>
-    marker?.pending === crossing ? {marker: {...marker, pending: null, lastNotifiedAt: isAllowed ? Date.now() : marker.lastNotifiedAt}} : {},
+    marker && JSON.stringify(marker.pending) === crossing ? {marker: {...marker, pending: null, lastNotifiedAt: isAllowed ? Date.now() : marker.lastNotifiedAt}} : null,
   );
-  if (!useStore.getState().watchpoints[id]) {
+  alreadySent.delete(id);
+  if (!useStore.getState().watchpoints.has(id)) {
     await notifications.dismiss(id);
   }
 };
@@ -35,9 +40,7 @@ const announce = async (id: string): Promise<void> => {
  */
 export const announcePendingCrossings = (): Promise<void> =>
   announcing(async () => {
-    for (const {id, marker} of Object.values(useStore.getState().watchpoints)) {
-      if (marker?.pending) {
-        await announce(id).catch(() => undefined);
-      }
+    for (const {id} of listWatchpoints(useStore.getState()).filter(({marker}) => marker?.pending)) {
+      await announce(id).catch(() => undefined);
     }
   });

@@ -1,20 +1,15 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import {encodeRecord, recordKey} from 'store/records';
-import {useStore} from 'store/state';
 import {inWriteQueue} from 'store/storage';
+import {put} from 'store/writes';
+import {keepBoth} from 'utils/keepBoth';
 
-export const saveNote = (id: string, text: string): Promise<void> =>
-  inWriteQueue(async ({watchpoints, notes, damaged}) => {
-    if (!watchpoints[id] || text === (notes[id]?.text ?? '')) {
-      return;
+/** `base` is the text that the edit started from. If the note has changed since, both texts are kept. Gives what is now stored. */
+export const saveNote = (id: string, typed: string, base: string): Promise<string> =>
+  inWriteQueue(async ({watchpoints, notes}) => {
+    const watchpoint = watchpoints.get(id);
+    const stored = notes.get(id)?.text ?? '';
+    const text = stored === base ? typed : keepBoth(stored, typed);
+    if (watchpoint && text !== stored) {
+      await put('note', [[watchpoint, {text, updatedAt: Date.now()}]]);
     }
-    const key = recordKey('note', id);
-    const unreadable = damaged.find(record => record.kind === 'note' && record.id === id);
-    if (unreadable) {
-      await AsyncStorage.setItem(recordKey('damaged-note', id), (await AsyncStorage.getItem(key)) ?? '');
-    }
-    const note = {text, updatedAt: Date.now()};
-    await AsyncStorage.setItem(key, encodeRecord(note));
-    useStore.setState({notes: {...notes, [id]: note}, damaged: damaged.filter(record => record !== unreadable)});
+    return text;
   });

@@ -1,82 +1,72 @@
+import {sort} from 'd3-array';
 import {z} from 'zod';
 
-import {IS_SAMPLE} from 'network/hosts';
-import {emptyData, StoredData} from 'store/state';
-import {noteSchema, seriesSchema, settingsSchema, watchpointSchema} from 'types/records';
+import {OWNED_KINDS, recordKey, SETTINGS_KEY, splitKey} from 'store/keys';
+import {currentFormat, migrate, StoredKind} from 'store/migrations';
+import {DEFAULT_SETTINGS, StoredData} from 'store/state';
+import {noteSchema, seasonSchema, seriesSchema, settingsSchema, watchpointSchema} from 'types/records';
 import {parseJson} from 'utils/json';
 
-const FORMAT = 1;
-const KEY_PREFIX = IS_SAMPLE ? 'sample/' : 'river/';
+export class NewerFormat extends Error {}
 
-/** What a watchpoint owns besides its record. An unreadable note moves to `damaged-note` before a new one replaces it. */
-export const OWNED_KINDS = ['series', 'note', 'damaged-note'] as const;
-export type RecordKind = 'watchpoint' | (typeof OWNED_KINDS)[number];
-
-export const SETTINGS_KEY = `${KEY_PREFIX}settings`;
-
-export const recordKey = (kind: RecordKind, id: string): string => `${KEY_PREFIX}${kind}/${id}`;
-
-export const isOurKey = (key: string): boolean => key.startsWith(KEY_PREFIX);
-
-export const splitKey = (key: string): {kind: string; id: string} => {
-  const [kind = '', id = ''] = key.slice(KEY_PREFIX.length).split('/');
-  return {kind, id};
-};
-
-export const encodeRecord = (record: object): string => JSON.stringify({format: FORMAT, ...record});
+export const encodeRecord = (kind: StoredKind, record: object): string => JSON.stringify({format: currentFormat(kind), ...record});
 
 const formatSchema = z.object({format: z.number().int().min(1)});
 
-const addRecord = (data: StoredData, kind: string, id: string, record: unknown): void => {
-  if (kind === 'series') {
-    // A damaged series is only a cache, and the next refresh replaces it.
-    const series = seriesSchema.safeParse(record).data;
-    if (series) {
-      data.series[id] = series;
-    }
-  } else if (kind === 'watchpoint') {
-    const watchpoint = watchpointSchema.safeParse(record).data;
-    if (watchpoint?.id === id) {
-      data.watchpoints[id] = watchpoint;
-    } else {
-      data.damaged.push({kind, id});
-    }
-  } else if (kind === 'note') {
-    const note = noteSchema.safeParse(record).data;
-    if (note) {
-      data.notes[id] = note;
-    } else {
-      data.damaged.push({kind, id});
-    }
-  } else if (kind === 'settings') {
-    const settings = settingsSchema.safeParse(record).data;
-    if (settings) {
-      data.settings = settings;
-    } else {
-      data.damaged.push({kind, id});
-    }
+const decodeRecord = <Record>(kind: StoredKind, schema: z.ZodType<Record>, text: string | null | undefined): Record | undefined => {
+  const record = parseJson(text ?? '');
+  const format = formatSchema.safeParse(record).data?.format;
+  if (format !== undefined && format > currentFormat(kind)) {
+    throw new NewerFormat();
   }
+  return format === undefined ? undefined : schema.safeParse(migrate(kind, format, record)).data;
 };
 
 type Entries = readonly (readonly [key: string, text: string | null])[];
 
-/** `orphans` are the keys that a save or delete left behind when it was cut short. */
-export const decodeRecords = (entries: Entries): {data: StoredData; orphans: string[]} | 'newer_format' => {
-  const data = emptyData();
-  const orphans: string[] = [];
-  const keys = new Set(entries.map(([key]) => key));
-  for (const [key, text] of entries) {
+/** `orphans` are the keys that a save, a delete or a change of river left behind when it was cut short. */
+export const decodeRecords = (entries: Entries): {data: StoredData; orphans: string[]} => {
+  const texts = new Map(entries);
+  const damaged: StoredData['damaged'] = [];
+
+  const readable = entries.flatMap(([key, text]) => {
     const {kind, id} = splitKey(key);
-    const record = kind === 'damaged-note' ? undefined : parseJson(text ?? '');
-    const format = formatSchema.safeParse(record).data?.format;
-    if (format !== undefined && format > FORMAT) {
-      return 'newer_format';
+    const watchpoint = kind === 'watchpoint' ? decodeRecord(kind, watchpointSchema, text) : undefined;
+    if (kind === 'watchpoint' && watchpoint?.id !== id) {
+      damaged.push({kind, id});
     }
-    if (OWNED_KINDS.some(owned => owned === kind) && !keys.has(recordKey('watchpoint', id))) {
-      orphans.push(key);
-    } else {
-      addRecord(data, kind, id, format === FORMAT ? record : undefined);
+    return watchpoint?.id === id ? [watchpoint] : [];
+  });
+  const watchpoints = new Map(sort(readable, ({createdAt}) => createdAt).map(watchpoint => [watchpoint.id, watchpoint]));
+  // A damaged watchpoint keeps all that it owns, and its note is read, so that a restore can keep that too.
+  const owners = [...readable, ...damaged.map(({id}) => ({id, cellVersion: 0}))];
+
+  const readOwned = <Record>(kind: 'series' | 'season' | 'note', schema: z.ZodType<Record>) => {
+    const records = new Map<string, Record>();
+    for (const owner of owners.filter(other => texts.has(recordKey(kind, other)))) {
+      const record = decodeRecord(kind, schema, texts.get(recordKey(kind, owner)));
+      if (record) {
+        records.set(owner.id, record);
+      } else if (kind === 'note') {
+        // The other two are only caches, and are fetched again.
+        damaged.push({kind, id: owner.id});
+      }
     }
+    return records;
+  };
+
+  const settings = texts.has(SETTINGS_KEY) ? decodeRecord('settings', settingsSchema, texts.get(SETTINGS_KEY)) : DEFAULT_SETTINGS;
+  if (!settings) {
+    damaged.push({kind: 'settings', id: ''});
   }
-  return {data, orphans};
+
+  const orphans = [...texts.keys()].filter(key => {
+    const {kind, id} = splitKey(key);
+    const owned = OWNED_KINDS.find(other => other === kind);
+    const owner = watchpoints.get(id);
+    return owned && (owner ? key !== recordKey(owned, owner) : !texts.has(recordKey('watchpoint', {id, cellVersion: 0})));
+  });
+
+  const owned = {series: readOwned('series', seriesSchema), seasons: readOwned('season', seasonSchema), notes: readOwned('note', noteSchema)};
+  return {data: {ids: [...watchpoints.keys()], watchpoints, ...owned, settings: settings ?? DEFAULT_SETTINGS, damaged}, orphans};
 };

@@ -1,17 +1,16 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'd3-array';
 
 import {refusal} from 'standIn/reply';
 import {days, endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
 import {floodReply} from 'tests/support/arbitraries';
 import {DAY, HOUR, phone, START} from 'tests/support/phone';
-import {confirm, openDetail, openTab, press, refresh, textOf, type} from 'tests/support/user';
+import {addPlace, confirm, openDetail, openTab, press, refresh, textOf, type} from 'tests/support/user';
 import {FAILURE_CAUSES} from 'wording/failures';
 
 const reading = scriptedReading(endingAt(120), START - HOUR);
 const many = count => range(count).map(() => ({reading}));
 const cellsIn = url => url.searchParams.get('latitude').split(',').length;
-const refreshAll = () => phone.module('store/refresh').refreshAll();
 const pullToRefresh = () => act(async () => fireEvent(screen.getByTestId('watchline'), 'refresh'));
 
 const editText = edit => right => ({...right, body: edit(right.body)});
@@ -21,10 +20,16 @@ const editDaily = edit => editJson(reply => ({...reply, daily: {...reply.daily, 
 describe('a bad reply', () => {
   test.each([
     ['a hang', 'hang', 'timeout'],
+    ['an endless drip', 'drip', 'timeout'],
+    ['3 MB of padding', editText(body => body + ' '.repeat(3e6)), 'garbled'],
+    ['a cell 8,000 km away', editJson(reply => ({...reply, latitude: -16.925})), 'garbled'],
     ['a dropped connection', 'drop', 'unreachable'],
     ['400', refusal(400, 'Bad request'), 'rejected'],
     ['400, no data for this location', refusal(400, 'No data is available for this location'), 'no_river'],
     ['429', refusal(429, 'Too many requests'), 'rate_limited'],
+    ['429 for the minute', refusal(429, 'Minutely API request limit exceeded. Please try again in one minute.'), 'minute_limit'],
+    ['429 for the hour', refusal(429, 'Hourly API request limit exceeded. Please try again in the next hour.'), 'hour_limit'],
+    ['429 for the day', refusal(429, 'Daily API request limit exceeded. Please try again tomorrow.'), 'day_limit'],
     ['500', refusal(500, 'Internal error'), 'server'],
     ['an HTML 502', {status: 502, body: '<html>Bad Gateway</html>'}, 'server'],
     ['a sign-in page from the Wi-Fi', {status: 200, body: '<html>Welcome</html>'}, 'garbled'],
@@ -43,6 +48,7 @@ describe('a bad reply', () => {
     const before = ['watchpoint/w1', 'note/w1', 'series/w1'].map(key => phone.stored(key));
     await phone.launch();
     await openDetail();
+    phone.hurry(8);
     phone.standIn.misbehave(fault, {times: 1});
     await refresh();
 
@@ -65,7 +71,7 @@ describe('a bad reply', () => {
 
   test('stale and failed both show, and both survive a restart', async () => {
     phone.store([{reading: scriptedReading(endingAt(120), START - 2 * DAY)}]);
-    phone.standIn.misbehave('drop');
+    phone.standIn.misbehave(refusal(500, 'Internal error'));
     await phone.launch();
     await phone.launch();
     expect(textOf('watchpoint-row')).toMatch(/120 m³\/s.*stale Refresh failed\./);
@@ -99,40 +105,14 @@ describe('a run', () => {
     expect(screen.getAllByTestId('watchpoint-row').map(row => /\d+ m³/.exec(textOf(row))[0])).toEqual(['200 m³', '201 m³', '202 m³']);
   });
 
-  test('a 429 ends the run and says so, and what was not reached goes first next time', async () => {
-    phone.store(many(25));
+  test('watchpoints that share a cell cost one cell', async () => {
+    const {lat: cellLat, lon: cellLon} = sampleCell(0);
+    phone.store([...many(10), {reading, cellLat, cellLon}]);
+    phone.standIn.script(sampleCell(0), endingAt(222));
     await phone.launch();
-    phone.standIn.misbehave(refusal(429, 'Too many requests'), {times: 1, when: () => phone.floodRequests().length === 2});
     await refresh();
-    expect(phone.floodRequests()).toHaveLength(2);
-    expect(screen.getByText(/stopped short of 5 watchpoints, which will go first next time/)).toBeOnTheScreen();
-
-    await refresh();
-    expect(phone.floodRequests()[2].searchParams.get('latitude')).toMatch(/^(55\.525,){5}55\.025/);
-    expect(screen.queryByText(/stopped short/)).toBeNull();
-  });
-
-  test('200 watchpoints pause at the quota, then finish with no 429', async () => {
-    phone.store(many(200));
-    await phone.boot();
-    const realNow = performance.now.bind(performance);
-    const realTimeout = setTimeout;
-    const sentBeforePause = [];
-    let skipped = 0;
-    const spies = [
-      jest.spyOn(performance, 'now').mockImplementation(() => realNow() + skipped),
-      jest.spyOn(global, 'setTimeout').mockImplementation((callback, delay) => {
-        if (delay > 10_000) {
-          sentBeforePause.push(phone.floodRequests().length);
-          skipped += delay;
-        }
-        return realTimeout(callback, delay > 10_000 ? 0 : delay);
-      }),
-    ];
-    await refreshAll();
-    spies.forEach(spy => spy.mockRestore());
-    expect([sentBeforePause, phone.floodRequests().length, phone.standIn.rateLimited]).toEqual([[17], 20, 0]);
-    expect(phone.stored('series/w200').cache.fetchedAt).toBeGreaterThan(START);
+    expect(phone.floodRequests().map(cellsIn)).toEqual([10]);
+    expect(['w1', 'w11'].map(id => phone.stored(`series/${id}`).cache.context.latest)).toEqual([222, 222]);
   });
 
   test('coming to the front refreshes only what is due', async () => {
@@ -144,13 +124,31 @@ describe('a run', () => {
     expect(phone.floodRequests().map(url => Number(url.searchParams.get('longitude')))).toEqual([sampleCell(1).lon]);
   });
 
-  test('a reply from another cell moves the cell, and warns if it is far', async () => {
-    phone.store([{reading}]);
-    phone.standIn.misbehave(editJson(reply => ({...reply, latitude: 55.125004})));
+  test('a label that moves by 0.001° on the day of a crossing is the same river, and notifies', async () => {
+    phone.store([{reading, marker: sampleMarker()}]);
+    phone.system.permission = 'granted';
+    phone.standIn.script(sampleCell(0), endingAt(155));
+    phone.standIn.misbehave(editJson(reply => ({...reply, latitude: 55.026})));
     await phone.launch();
     await openDetail();
     await refresh();
-    expect(textOf('context-card')).toMatch(/Cell may represent a different river\..*cell 55\.125, 60\.025 · 10\.0 km/);
+    expect(textOf('context-card')).toMatch(/cell 55\.026, 60\.025/i);
+    expect(phone.system.sent).toHaveLength(1);
+  });
+
+  test('a phone is told to keep no request on disk', async () => {
+    await phone.launch();
+    await addPlace('Bonn');
+    expect([...new Set(phone.standIn.cacheControls)]).toEqual(['no-store']);
+  });
+
+  test('the pull-to-refresh spinner is on by the end of the pull’s own event', async () => {
+    phone.store(many(1));
+    await phone.launch();
+    const isSpinning = () => screen.getByTestId('watchline').props.refreshControl.props.refreshing;
+    fireEvent(screen.getByTestId('watchline'), 'refresh');
+    expect(isSpinning()).toBe(true);
+    await waitFor(() => expect(isSpinning()).toBe(false));
   });
 });
 

@@ -1,41 +1,51 @@
-import {CellReading} from 'network/flood';
-import {afterReply} from 'river/watchpoint';
+import {isSameCell} from 'river/grid';
+import {Stop} from 'river/refreshRun';
+import {afterReply, cellOf} from 'river/watchpoint';
 import {failedSeries, freshSeries} from 'store/series';
-import {useStore} from 'store/state';
-import {inWriteQueue, putSeries, putWatchpoint} from 'store/storage';
+import {StoredData} from 'store/state';
+import {inWriteQueue} from 'store/storage';
+import {Entry, put, putWatchpoints, show, write} from 'store/writes';
 import {FailureKind} from 'types/failure';
-import {Series, Watchpoint} from 'types/records';
+import {Watchpoint} from 'types/records';
 import {Point, Reading} from 'types/river';
 
-export type RefreshResult = CellReading | FailureKind;
+export interface Arrival {
+  stop: Stop;
+  /** The provider's own label for the cell. */
+  cell: Point;
+  reading: Reading;
+}
 
-const storeReading = async (watchpoint: Watchpoint, cell: Point, reading: Reading): Promise<void> => {
-  const updated = afterReply(watchpoint, cell, reading.context);
-  // The marker goes first: a kill in between then costs one fetch, and never a crossing.
-  if (updated !== watchpoint) {
-    await putWatchpoint(updated);
-  }
-  await putSeries(watchpoint.id, freshSeries(reading));
-};
+/** As they are now: an edit made during the request stands, and one deleted or moved to another cell is left out. */
+export const stillAt = ({cell, ids}: Stop, {watchpoints}: StoredData): Watchpoint[] =>
+  ids.flatMap(id => watchpoints.get(id) ?? []).filter(watchpoint => isSameCell(cellOf(watchpoint), cell));
 
-const storeFailure = (id: string, previous: Series | undefined, kind: FailureKind): Promise<void> => {
-  const failed = failedSeries(previous, kind, Date.now());
-  // If storage refuses this too, the failure must still show.
-  return putSeries(id, failed).catch(() => useStore.setState(({series}) => ({series: {...series, [id]: failed}})));
-};
-
-/** Stores one watchpoint's result against its present state, so an edit or a delete made during the request stands. */
-export const storeResult = (id: string, result: RefreshResult): Promise<void> =>
-  inWriteQueue(async ({watchpoints, series}) => {
-    const watchpoint = watchpoints[id];
-    if (!watchpoint) {
-      return;
+/** `failedAloneAt` is given when the cells themselves are to blame, which sends them to the back of the queue. */
+export const storeFailure = (stops: Stop[], kind: FailureKind, failedAloneAt?: number): Promise<void> =>
+  inWriteQueue(async data => {
+    const entries = stops
+      .flatMap(stop => stillAt(stop, data))
+      .filter(({id}) => failedAloneAt !== undefined || data.series.get(id)?.lastError !== kind)
+      .map((watchpoint): Entry<'series'> => [watchpoint, failedSeries(data.series.get(watchpoint.id), kind, failedAloneAt)]);
+    if (entries.length > 0) {
+      // The failure must show even if storage refuses it.
+      show('series', entries);
+      await write('series', entries);
     }
-    if (typeof result === 'string') {
-      await storeFailure(id, series[id], result);
-    } else if (result.reading) {
-      await storeReading(watchpoint, result.cell, result.reading).catch(() => storeFailure(id, series[id], 'not_stored'));
-    } else {
-      await storeFailure(id, series[id], 'no_river');
-    }
-  });
+  }).catch(() => undefined);
+
+export const storeArrivals = (arrivals: Arrival[]): Promise<void> =>
+  inWriteQueue(async data => {
+    const updates = arrivals.flatMap(({stop, cell, reading}) => stillAt(stop, data).map(before => ({before, after: afterReply(before, cell, reading), reading})));
+    // Markers go first: a kill in between then costs one fetch, and never a crossing.
+    await putWatchpoints(updates.filter(({before, after}) => after !== before).map(({after}) => after));
+    await put(
+      'series',
+      updates.map(({after, reading}) => [after, freshSeries(reading)]),
+    );
+  }).catch(() =>
+    storeFailure(
+      arrivals.map(({stop}) => stop),
+      'not_stored',
+    ),
+  );

@@ -13,16 +13,16 @@ const packedDaysSchema = z
   .refine(({discharge, median, p25, p75}) => [median, p25, p75].every(column => column.length === discharge.length));
 
 export const freshSeries = ({fetchedAt, context, timeline}: Reading): Series => ({
-  attemptedAt: fetchedAt,
   status: 'fresh',
   lastError: null,
+  failedAloneAt: null,
   cache: {fetchedAt, context, packedDays: JSON.stringify(columnsFromTimeline(timeline))},
 });
 
-export const failedSeries = (previous: Series | undefined, lastError: FailureKind, attemptedAt: number): Series => ({
-  attemptedAt,
+export const failedSeries = (previous: Series | undefined, lastError: FailureKind, failedAloneAt = previous?.failedAloneAt ?? null): Series => ({
   status: 'failed',
   lastError,
+  failedAloneAt,
   cache: previous?.cache ?? null,
 });
 

@@ -18,11 +18,14 @@ const rowNames = () => screen.queryAllByTestId('watchpoint-row').map(row => text
 test('data stored in format 1 opens whole', async () => {
   phone.storeRaw(formatOne);
   phone.system.permission = 'granted';
-  await phone.launch();
+  phone.standIn.misbehave('drop');
+  await phone.launch({appState: 'background'});
   expect(screen.getAllByTestId('watchpoint-row').map(textOf)).toEqual([
     expect.stringMatching(/^Mill weir 🌊 160 m³\/s 160% of median.*High relative.*Value for 22 Nov/),
     expect.stringMatching(/^Dry wadi 0\.00 m³\/s no modeled flow.*Refresh failed\. Open-Meteo took too long/),
   ]);
+  await phone.setAppState('active');
+  await phone.settle();
   expect(phone.system.sent).toEqual([expect.objectContaining({body: expect.stringMatching(/^160% of recent median/)})]);
   await openDetail();
   expect(textOf(button('Marker'))).toBe('Marker Above 150% · notify on');
@@ -35,6 +38,47 @@ test('data stored in format 1 opens whole', async () => {
   await openTab('Settings');
   expect(isOn('Background checks')).toBe(true);
   expect(screen.getByText(/Last run: 2\d Nov/)).toBeOnTheScreen();
+});
+
+describe('format 1', () => {
+  test('its marker sides carry on: flow that was already above does not notify again, and the next crossing does', async () => {
+    phone.storeRaw(formatOne);
+    phone.system.permission = 'granted';
+    await phone.launch();
+    for (const latest of [170, 100, 180]) {
+      phone.standIn.script(sampleCell(0), endingAt(latest));
+      await refresh();
+    }
+    expect(phone.system.sent.map(({body}) => parseInt(body))).toEqual([160, 180]);
+  });
+
+  test('it opens on a full disk, and stays as it was', async () => {
+    phone.storeRaw(formatOne);
+    phone.system.failWrite = () => true;
+    const before = snapshot();
+    await phone.launch();
+    expect(rowNames()).toEqual(['Mill we', 'Dry wad']);
+    expect(snapshot()).toEqual(before);
+  });
+
+  test.each([1, 2, 3, 4])('killed after write %d of its first refresh, the mixture of formats opens whole', async writesUntilKill => {
+    phone.storeRaw(formatOne);
+    await phone.boot();
+    phone.system.writesUntilKill = writesUntilKill;
+    await Promise.race([phone.module('store/refresh').refreshAll(), phone.system.process.died]);
+    await phone.launch();
+    expect(screen.queryByText(/could not be read|No data is saved/)).toBeNull();
+    await openDetail();
+    expect(['Marker', 'Note', 'Remove from compare'].map(name => textOf(button(name))).join()).toMatch(/Above 150%.*Gauge at the road bridge/);
+  });
+
+  test('a record that cannot be migrated is reported, and keeps its bytes and its note', async () => {
+    const spoilt = formatOne['river/watchpoint/w1'].replace('"pending":{"latest":160', '"pending":{"latest":"high"');
+    phone.storeRaw({...formatOne, 'river/watchpoint/w1': spoilt});
+    await phone.launch();
+    expect(screen.getByText(/^1 watchpoint could not be read/)).toBeOnTheScreen();
+    expect(snapshot()).toMatchObject({'sample/watchpoint/w1': spoilt, 'sample/note/w1': formatOne['river/note/w1']});
+  });
 });
 
 test('sample data never touches real data', async () => {
@@ -73,7 +117,7 @@ describe('loading', () => {
 
   test.each(['watchpoint/w1', 'series/w1', 'note/w1', 'settings'])('a newer format in %s stops the app from changing anything', async key => {
     phone.store(TWO, {});
-    phone.storeRaw({[`sample/${key}`]: '{"format":2}'});
+    phone.storeRaw({[`sample/${key}`]: '{"format":3}'});
     await phone.launch({waitFor: /newer version of the app/});
     await press('Retry');
     expect(phone.system.writes).toEqual([]);
@@ -196,15 +240,15 @@ describe('killed after any single write', () => {
     await phone.module('store/storage').loadStore();
     const {watchpoints, series, notes, damaged} = phone.module('store/state').useStore.getState();
     expect(damaged).toEqual([]);
-    expect(Object.keys(snapshot()).filter(key => !key.endsWith('settings') && !watchpoints[key.split('/')[2]])).toEqual([]);
-    return Object.values(watchpoints).map(({id, name, marker}) => [id, name, marker?.pct, series[id].cache.context.latest, notes[id]?.text].join());
+    expect(Object.keys(snapshot()).filter(key => !key.endsWith('settings') && !watchpoints.has(key.split('/')[2]))).toEqual([]);
+    return [...watchpoints.values()].map(({id, name, marker}) => [id, name, marker?.pct, series.get(id).cache.context.latest, notes.get(id)?.text].join());
   };
 
   test.each([
     ['a save', () => phone.module('store/watchpoints').addWatchpoint({id: 'w3', name: 'Bonn', place, cell: place, reading, largerNearby: null})],
     ['a rename', () => phone.module('store/watchpoints').renameWatchpoint('w1', 'Mill weir')],
     ['a marker edit', () => phone.module('store/watchpoints').setMarker('w1', {pct: 200, direction: 'above', notify: false})],
-    ['a note', () => phone.module('store/notes').saveNote('w1', 'New code')],
+    ['a note', () => phone.module('store/notes').saveNote('w1', 'New code', 'Gate code')],
     ['a refresh', () => phone.module('store/refresh').refreshAll()],
     ['a delete', () => phone.module('store/deletion').deleteWatchpoint('w1')],
     ['deleting everything', () => phone.module('store/deletion').deleteAllData()],

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 
 import {onWriteElsewhere} from 'device/otherWindows';
-import {decodeRecords, encodeRecord, isOurKey, recordKey, SETTINGS_KEY} from 'store/records';
+import {isOurKey} from 'store/keys';
+import {decodeRecords, NewerFormat} from 'store/records';
 import {StoredData, StoreState, useStore} from 'store/state';
-import {Series, Settings, Watchpoint} from 'types/records';
 
 const queue = pLimit(1);
 
@@ -14,23 +14,28 @@ onWriteElsewhere(() => (isOutdated = true));
 
 export const listOurKeys = async (): Promise<string[]> => (await AsyncStorage.getAllKeys()).filter(isOurKey);
 
+/** For keys that nothing refers to any more. If this fails, the next start sweeps them away. */
+export const sweep = async (keys: string[]): Promise<void> => {
+  if (keys.length > 0) {
+    await AsyncStorage.multiRemove(keys).catch(() => undefined);
+  }
+};
+
 const readEverything = async (): Promise<Partial<StoreState>> => {
-  const decoded = decodeRecords(await AsyncStorage.multiGet(await listOurKeys()));
-  if (decoded === 'newer_format') {
-    return {load: decoded};
+  try {
+    const {data, orphans} = decodeRecords(await AsyncStorage.multiGet(await listOurKeys()));
+    await sweep(orphans);
+    return {load: 'ready', ...data};
+  } catch (error) {
+    // A locked iPhone can refuse a read, which must never pass for an empty app.
+    return {load: error instanceof NewerFormat ? 'newer_format' : 'unreadable'};
   }
-  // If the sweep fails, the next start tries again.
-  if (decoded.orphans.length > 0) {
-    await AsyncStorage.multiRemove(decoded.orphans).catch(() => undefined);
-  }
-  return {load: 'ready', ...decoded.data};
 };
 
 const loadIfNeeded = async (): Promise<boolean> => {
   if (useStore.getState().load !== 'ready' || isOutdated) {
     isOutdated = false;
-    // A locked iPhone can refuse a read, which must never pass for an empty app.
-    useStore.setState(await readEverything().catch(() => ({load: 'unreadable' as const})));
+    useStore.setState(await readEverything());
   }
   return useStore.getState().load === 'ready';
 };
@@ -46,18 +51,3 @@ export const inWriteQueue = <Result>(write: (data: StoredData) => Promise<Result
     }
     return write(useStore.getState());
   });
-
-export const putWatchpoint = async (watchpoint: Watchpoint): Promise<void> => {
-  await AsyncStorage.setItem(recordKey('watchpoint', watchpoint.id), encodeRecord(watchpoint));
-  useStore.setState(({watchpoints}) => ({watchpoints: {...watchpoints, [watchpoint.id]: watchpoint}}));
-};
-
-export const putSeries = async (id: string, record: Series): Promise<void> => {
-  await AsyncStorage.setItem(recordKey('series', id), encodeRecord(record));
-  useStore.setState(({series}) => ({series: {...series, [id]: record}}));
-};
-
-export const putSettings = async (settings: Settings): Promise<void> => {
-  await AsyncStorage.setItem(SETTINGS_KEY, encodeRecord(settings));
-  useStore.setState(({damaged}) => ({settings, damaged: damaged.filter(({kind}) => kind !== 'settings')}));
-};

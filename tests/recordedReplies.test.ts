@@ -21,7 +21,10 @@ const serve = (name, scope) => phone.standIn.misbehave({status: 200, body: recor
 const fetchRecorded = async (name, cellCount = 1) => {
   await phone.boot();
   serve(`flood/${name}`);
-  return phone.module('network/flood').fetchCells(range(cellCount).map(() => ({lat: 4, lon: 103})));
+  return phone.module('network/flood').fetchCells(
+    range(cellCount).map(() => ({lat: 4, lon: 103})),
+    {priority: 'now'},
+  );
 };
 
 const searchRecorded = async name => {

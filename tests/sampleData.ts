@@ -6,9 +6,11 @@ import {FORECAST_DAYS, HISTORY_DAYS, modelDay, shiftDay} from 'river/days';
 import {tidyCell} from 'river/grid';
 import {timelineFromColumns} from 'river/timeline';
 import {DayFlows, generateRiver, River, Script, scriptRiver} from 'standIn/rivers';
-import {encodeRecord, recordKey, SETTINGS_KEY} from 'store/records';
+import {recordKey, SETTINGS_KEY} from 'store/keys';
+import {encodeRecord} from 'store/records';
 import {freshSeries} from 'store/series';
-import {Marker, Settings, Watchpoint} from 'types/records';
+import {DEFAULT_SETTINGS} from 'store/state';
+import {Marker, Season, Settings, Watchpoint} from 'types/records';
 import {Point, Reading} from 'types/river';
 
 /** `days(91, 100)` is 91 days at 100 m³/s. */
@@ -62,6 +64,7 @@ export const sampleWatchpoint = (index: number, changes: Partial<Watchpoint> = {
     cellLat: lat,
     cellLon: lon,
     cellDistanceKm: 1.11,
+    cellVersion: 0,
     largerNearby: null,
     createdAt: index,
     compareSlot: null,
@@ -72,18 +75,22 @@ export const sampleWatchpoint = (index: number, changes: Partial<Watchpoint> = {
 
 export interface Sample extends Partial<Watchpoint> {
   reading?: Reading;
+  season?: Season;
   note?: string;
 }
 
 /** Storage as it would be with these watchpoints saved. They get the ids w1, w2 and so on. */
 export const sampleStorage = (samples: Sample[], settings?: Partial<Settings>): Record<string, string> => {
-  const entries = samples.flatMap(({reading = scriptedReading(endingAt(100), Date.now()), note, ...changes}, index): [string, object][] => {
+  const entries = samples.flatMap(({reading = scriptedReading(endingAt(100), Date.now()), season, note, ...changes}, index) => {
     const watchpoint = sampleWatchpoint(index, changes);
-    const notes: [string, object][] = note === undefined ? [] : [[recordKey('note', watchpoint.id), {text: note, updatedAt: reading.fetchedAt}]];
-    return [[recordKey('watchpoint', watchpoint.id), watchpoint], [recordKey('series', watchpoint.id), freshSeries(reading)], ...notes];
+    const records = {watchpoint, series: freshSeries(reading), season, note: note === undefined ? undefined : {text: note, updatedAt: reading.fetchedAt}};
+    return (['watchpoint', 'series', 'season', 'note'] as const).flatMap((kind): [string, string][] => {
+      const record = records[kind];
+      return record ? [[recordKey(kind, watchpoint), encodeRecord(kind, record)]] : [];
+    });
   });
   if (settings) {
-    entries.push([SETTINGS_KEY, {backgroundEnabled: false, lastBackgroundRun: null, ...settings}]);
+    entries.push([SETTINGS_KEY, encodeRecord('settings', {...DEFAULT_SETTINGS, checksWorkedAt: Date.now(), ...settings})]);
   }
-  return Object.fromEntries(entries.map(([key, record]) => [key, encodeRecord(record)]));
+  return Object.fromEntries(entries);
 };

@@ -1,26 +1,25 @@
 import {z} from 'zod';
 
 import {failureKindSchema} from 'types/failure';
-import {contextSchema, flowSchema, isoDateSchema, nearbyFlowSchema} from 'types/river';
+import {contextSchema, flowSchema, flowUnitSchema, isoDateSchema, latitudeSchema, longitudeSchema, nearbyFlowSchema} from 'types/river';
 
 export const COMPARE_SLOTS = [1, 2, 3, 4];
 export const MARKER_RANGE = {min: 50, max: 500};
 
 /** Milliseconds since 1970, within what a date can print. */
-const instantSchema = z.number().min(0).max(1e14);
-const latitudeSchema = z.number().min(-90).max(90);
-const longitudeSchema = z.number().min(-180).max(180);
+export const instantSchema = z.number().min(0).max(1e14);
 
 export const sideSchema = z.enum(['above', 'below']);
 export type Side = z.infer<typeof sideSchema>;
 
-const crossingSchema = z.object({latest: flowSchema, latestDate: isoDateSchema, pctOfMedian: z.number().finite().nullable()});
+/** The day on which flow was furthest past the marker, and the latest day if flow was back on the other side by then. */
+const crossingSchema = z.object({flow: flowSchema, date: isoDateSchema, pctOfMedian: z.number().finite().nullable(), backBy: isoDateSchema.nullable()});
 export type Crossing = z.infer<typeof crossingSchema>;
 
-const markerSchema = z.object({
-  pct: z.number().int().min(MARKER_RANGE.min).max(MARKER_RANGE.max),
-  direction: sideSchema,
-  notify: z.boolean(),
+export const markerRuleSchema = z.object({pct: z.number().int().min(MARKER_RANGE.min).max(MARKER_RANGE.max), direction: sideSchema, notify: z.boolean()});
+export type MarkerRule = z.infer<typeof markerRuleSchema>;
+
+const markerSchema = markerRuleSchema.extend({
   lastSide: sideSchema.nullable(),
   /** The model day that `lastSide` was read from. */
   lastSideDate: isoDateSchema.nullable(),
@@ -29,7 +28,6 @@ const markerSchema = z.object({
   pending: crossingSchema.nullable(),
 });
 export type Marker = z.infer<typeof markerSchema>;
-export type MarkerRule = Pick<Marker, 'pct' | 'direction' | 'notify'>;
 
 export const watchpointSchema = z.object({
   id: z.string().min(1),
@@ -40,6 +38,8 @@ export const watchpointSchema = z.object({
   cellLat: latitudeSchema,
   cellLon: longitudeSchema,
   cellDistanceKm: z.number().min(0).finite(),
+  /** Rises when the river changes. It is part of the keys of the series and season, so one write switches all three. */
+  cellVersion: z.number().int().min(0),
   largerNearby: nearbyFlowSchema.nullable(),
   createdAt: instantSchema,
   compareSlot: z.number().int().min(1).max(COMPARE_SLOTS.length).nullable(),
@@ -48,17 +48,32 @@ export const watchpointSchema = z.object({
 export type Watchpoint = z.infer<typeof watchpointSchema>;
 
 export const seriesSchema = z.object({
-  attemptedAt: instantSchema,
   /** Stale is not stored, because it depends on when you look. */
   status: z.enum(['fresh', 'failed']),
   lastError: failureKindSchema.nullable(),
+  /** When this cell itself last failed, if it has since its last good reply. */
+  failedAloneAt: instantSchema.nullable(),
   /** The days stay packed as text, so that start-up need not read them. */
   cache: z.object({fetchedAt: instantSchema, context: contextSchema, packedDays: z.string()}).nullable(),
 });
 export type Series = z.infer<typeof seriesSchema>;
 
+/** What is kept of a cell's past years. `river/season.ts` packs and reads the ranges. */
+export const seasonSchema = z.object({fetchedAt: instantSchema, yearlyPeaks: z.array(flowSchema), packedRanges: z.string().regex(/^[\da-z-]*$/)});
+export type Season = z.infer<typeof seasonSchema>;
+
 export const noteSchema = z.object({text: z.string(), updatedAt: instantSchema});
 export type Note = z.infer<typeof noteSchema>;
 
-export const settingsSchema = z.object({backgroundEnabled: z.boolean(), lastBackgroundRun: instantSchema.nullable()});
+const runResultSchema = z.object({refreshed: z.number().int().min(0), missed: z.number().int().min(0), failure: failureKindSchema.nullable()});
+export type RunResult = z.infer<typeof runResultSchema>;
+
+export const settingsSchema = z.object({
+  backgroundEnabled: z.boolean(),
+  lastBackgroundRun: instantSchema.nullable(),
+  lastRunResult: runResultSchema.nullable(),
+  /** The last background run that did its job, or else when checks were turned on. */
+  checksWorkedAt: instantSchema.nullable(),
+  unit: flowUnitSchema,
+});
 export type Settings = z.infer<typeof settingsSchema>;

@@ -8,6 +8,12 @@ export type IsoDate = z.infer<typeof isoDateSchema>;
 export const MAX_FLOW = 1e7;
 export const flowSchema = z.number().min(0).max(MAX_FLOW);
 
+export const flowUnitSchema = z.enum(['m3s', 'ft3s']);
+export type FlowUnit = z.infer<typeof flowUnitSchema>;
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
 export interface Point {
   lat: number;
   lon: number;

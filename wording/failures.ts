@@ -8,10 +8,14 @@ import {counted} from 'wording/plural';
 export const NO_RIVER = 'No modeled river here';
 
 export const FAILURE_CAUSES: Record<FailureKind, string> = {
-  offline: 'This device is offline.',
+  offline: 'There was no connection.',
   unreachable: 'Open-Meteo could not be reached.',
   timeout: 'Open-Meteo took too long to answer.',
-  rate_limited: 'Open-Meteo is limiting requests for now.',
+  interrupted: 'The request was cut short.',
+  rate_limited: 'Open-Meteo had too many requests.',
+  minute_limit: 'Open-Meteo’s limit for the minute was reached.',
+  hour_limit: 'Open-Meteo’s limit for the hour was reached.',
+  day_limit: 'Open-Meteo’s limit for the day was reached.',
   server: 'Open-Meteo had a server error.',
   rejected: 'Open-Meteo refused the request.',
   garbled: 'Open-Meteo sent a reply that could not be read.',
@@ -19,15 +23,23 @@ export const FAILURE_CAUSES: Record<FailureKind, string> = {
   not_stored: 'The new data could not be saved on this device.',
 };
 
-export const retryMessage = (kind: FailureKind): string => `${FAILURE_CAUSES[kind]} ${kind === 'rate_limited' ? 'Try again in a minute.' : 'Try again.'}`;
+const WHEN_TO_RETRY: Partial<Record<FailureKind, string>> = {rate_limited: ' in a minute', minute_limit: ' in a minute', hour_limit: ' in an hour', day_limit: ' tomorrow'};
+
+export const retryMessage = (kind: FailureKind): string => `${FAILURE_CAUSES[kind]} Try again${WHEN_TO_RETRY[kind] ?? ''}.`;
+
+/** The cause is given only when it is true of them all. */
+export const summariseFailures = (kinds: FailureKind[]): string | null => {
+  const [first] = kinds;
+  return first ? `${counted(kinds.length, 'watchpoint')} could not be refreshed.${kinds.every(kind => kind === first) ? ` ${FAILURE_CAUSES[first]}` : ''}` : null;
+};
+
+export const WAITING_FOR_QUOTA = 'Waiting up to a minute for Open-Meteo’s limit…';
+
+export const describeProgress = (done: number, total: number, isPaused: boolean): string => `Refreshing: ${done} of ${total} done.${isPaused ? ` ${WAITING_FOR_QUOTA}` : ''}`;
 
 export const WRITE_FAILED = 'That change could not be saved on this device. Check its free space, then try again.';
 
 export const NO_CACHE = 'No data is saved for this watchpoint. Refresh to fetch it.';
-
-export const NOTIFICATIONS_BLOCKED = 'Notifications are turned off for this app, so markers cannot notify you. Allow them in system settings.';
-
-export const CHECKS_UNAVAILABLE = 'Background checks are not available in a browser, Expo Go or a simulator.';
 
 export const describeDamage = (kinds: ('watchpoint' | 'note' | 'settings')[]): string => {
   const count = (kind: string) => kinds.filter(other => other === kind).length;

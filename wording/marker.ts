@@ -1,18 +1,14 @@
-import {markerFlow, MarkerLevel, sideOfMarker} from 'river/marker';
+import {markerFlow, MarkerLevel, otherSide, sideOfMarker} from 'river/marker';
 import {Crossing, MarkerRule, Side} from 'types/records';
 import {Context} from 'types/river';
 import {dayText, flowText, percentText} from 'wording/display';
 import {NOT_A_WARNING} from 'wording/limitations';
+import {NotifyObstacle, OBSTACLES} from 'wording/notifying';
 
 export const DIRECTION_NAMES: Record<Side, string> = {above: 'Above', below: 'Below'};
 
-export const summariseMarker = (marker: MarkerRule | null, isBlocked: boolean, areChecksOn: boolean): string => {
-  if (!marker) {
-    return 'Not set';
-  }
-  const state = !marker.notify ? 'off' : isBlocked ? 'blocked' : areChecksOn ? 'on' : 'on, but background checks are off';
-  return `${DIRECTION_NAMES[marker.direction]} ${marker.pct}% · notify ${state}`;
-};
+export const summariseMarker = (marker: MarkerRule | null, obstacle: NotifyObstacle | null): string =>
+  marker ? `${DIRECTION_NAMES[marker.direction]} ${marker.pct}% · notify ${!marker.notify ? 'off' : obstacle ? OBSTACLES[obstacle].short : 'on'}` : 'Not set';
 
 export const describeMarkerLevel = (level: MarkerLevel, context: Context | null): string => {
   if (!context || context.baselineMedian === null || context.latest === null || context.latestDate === null) {
@@ -26,7 +22,8 @@ export const describeMarkerLevel = (level: MarkerLevel, context: Context | null)
     : `${threshold} ${latest} has not reached it.`;
 };
 
-export const announceCrossing = (name: string, level: MarkerLevel, {latest, latestDate, pctOfMedian}: Crossing): {title: string; body: string} => {
-  const figure = pctOfMedian === null ? `${flowText(latest)} in a mostly dry bed` : `${percentText(pctOfMedian)} of recent median (${flowText(latest)})`;
-  return {title: `${name}: crossed ${level.direction} your ${level.pct}% marker`, body: `${figure} on ${dayText(latestDate)}. This is ${NOT_A_WARNING}.`};
+export const announceCrossing = (name: string, level: MarkerLevel, {flow, date, pctOfMedian, backBy}: Crossing): {title: string; body: string} => {
+  const figure = pctOfMedian === null ? `${flowText(flow)} in a mostly dry bed` : `${percentText(pctOfMedian)} of recent median (${flowText(flow)})`;
+  const back = backBy === null ? '' : ` Flow was back ${otherSide(level.direction)} the marker on ${dayText(backBy)}.`;
+  return {title: `${name}: crossed ${level.direction} your ${level.pct}% marker`, body: `${figure} on ${dayText(date)}.${back} This is ${NOT_A_WARNING}.`};
 };

@@ -6,27 +6,26 @@ import {Card} from 'components/content/Card';
 import {DeleteRow} from 'components/content/DeleteRow';
 import {Notice} from 'components/content/Notice';
 import {useIsCompareFull} from 'hooks/useIsCompareFull';
+import {useNotifyObstacle} from 'hooks/useNotifyObstacle';
 import {useOpen} from 'hooks/useOpen';
 import {WatchpointView} from 'hooks/useWatchpoint';
+import {useIsPaused} from 'network/gate';
 import {deleteWatchpoint} from 'store/deletion';
-import {usePermission} from 'store/permission';
-import {refreshOne, useRefreshProgress} from 'store/refresh';
+import {refreshOne} from 'store/refresh';
 import {useStore} from 'store/state';
 import {setCompared} from 'store/watchpoints';
 import {tidyLine} from 'utils/text';
 import {timeText} from 'wording/display';
-import {WRITE_FAILED} from 'wording/failures';
+import {WAITING_FOR_QUOTA, WRITE_FAILED} from 'wording/failures';
 import {summariseMarker} from 'wording/marker';
 
 /** It repeats the result, because the notice at the top of the page is out of sight from here. */
 const RefreshRow = ({watchpoint: {id}, reading, lastError}: WatchpointView) => {
   const {mutate, isPending} = useMutation({mutationFn: () => refreshOne(id)});
-  const isPaused = useRefreshProgress(progress => progress.pausedRuns > 0);
+  const isPaused = useIsPaused();
   const fetched = reading && timeText(reading.fetchedAt);
   const result = lastError ? `Failed${fetched ? ` · last good ${fetched}` : ''}` : fetched ? `Fetched ${fetched}` : undefined;
-  return (
-    <ActionRow label="Refresh" icon="refresh" value={!isPending ? result : isPaused ? 'Waiting for Open-Meteo’s limit…' : 'Refreshing…'} onPress={mutate} disabled={isPending} />
-  );
+  return <ActionRow label="Refresh" icon="refresh" value={!isPending ? result : isPaused ? WAITING_FOR_QUOTA : 'Refreshing…'} onPress={mutate} disabled={isPending} />;
 };
 
 const CompareRow = ({id, isCompared}: {id: string; isCompared: boolean}) => {
@@ -51,15 +50,13 @@ const CompareRow = ({id, isCompared}: {id: string; isCompared: boolean}) => {
 };
 
 const NoteRow = ({id}: {id: string}) => {
-  const preview = useStore(({notes, damaged}) => tidyLine(notes[id]?.text ?? '') || (damaged.some(record => record.id === id) ? 'Could not be read' : 'None'));
+  const preview = useStore(({notes, damaged}) => tidyLine(notes.get(id)?.text ?? '') || (damaged.some(record => record.id === id) ? 'Could not be read' : 'None'));
   return <ActionRow label="Note" value={preview} isPreview onPress={useOpen('Note', id)} />;
 };
 
-const MarkerRow = ({watchpoint: {id, marker}}: Pick<WatchpointView, 'watchpoint'>) => {
-  const isBlocked = usePermission(permission => permission === 'denied');
-  const areChecksOn = useStore(state => state.settings.backgroundEnabled);
-  return <ActionRow label="Marker" value={summariseMarker(marker, isBlocked, areChecksOn)} onPress={useOpen('Marker', id)} />;
-};
+const MarkerRow = ({watchpoint: {id, marker}}: Pick<WatchpointView, 'watchpoint'>) => (
+  <ActionRow label="Marker" value={summariseMarker(marker, useNotifyObstacle())} onPress={useOpen('Marker', id)} />
+);
 
 export const DetailActions = (view: WatchpointView) => {
   const {id, name, compareSlot} = view.watchpoint;

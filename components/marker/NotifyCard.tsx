@@ -1,39 +1,28 @@
-import {useCallback} from 'react';
-
 import {Card} from 'components/content/Card';
-import {Notice} from 'components/content/Notice';
 import {SwitchRow} from 'components/content/SwitchRow';
 import {Text} from 'components/core';
-import {openSystemSettings} from 'device/links';
-import {notifications} from 'device/notifications';
-import {useBackgroundChecks} from 'hooks/useBackgroundChecks';
-import {CHECKS_UNAVAILABLE, NOTIFICATIONS_BLOCKED} from 'wording/failures';
+import {ObstacleNotice} from 'components/watchpoint/ObstacleNotice';
+import {useNotifyObstacle} from 'hooks/useNotifyObstacle';
 
-const ChecksReminder = () => {
-  const {isOn, setOn, isRestricted, problem} = useBackgroundChecks();
-  const turnOn = useCallback(() => setOn(true), [setOn]);
-  if (isRestricted) {
-    return <Notice text={`${CHECKS_UNAVAILABLE} The marker is checked only when you open or refresh the app.`} />;
-  }
+interface Props {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  /** The switch is off only because permission is missing. */
+  isBlocked: boolean;
+}
+
+export const NotifyCard = ({value, onChange, isBlocked}: Props) => {
+  const obstacle = useNotifyObstacle();
+  const isUnsupported = obstacle === 'unsupported';
   return (
-    <>
-      {!isOn && (
-        <Notice text="Background checks are off, so the marker is checked only when you open or refresh the app." actionLabel="Turn on background checks" onAction={turnOn} />
+    <Card>
+      <SwitchRow label="Notify" value={value} onChange={onChange} disabled={isUnsupported} />
+      {!isUnsupported && (
+        <Text variant="small" color="textSecondary">
+          One notification for each crossing. It can come hours late or not at all, so never rely on it for safety.
+        </Text>
       )}
-      {problem !== null && <Notice isAlert text={problem} />}
-    </>
+      {obstacle && (obstacle === 'permission' ? isBlocked : value || isUnsupported) && <ObstacleNotice obstacle={obstacle} isAlert={isBlocked} />}
+    </Card>
   );
 };
-
-export const NotifyCard = ({value, onChange, isBlocked}: {value: boolean; onChange: (value: boolean) => void; isBlocked: boolean}) => (
-  <Card>
-    <SwitchRow label="Notify" value={value} onChange={onChange} disabled={!notifications.isSupported} />
-    <Text variant="small" color="textSecondary">
-      {notifications.isSupported
-        ? 'One notification for each crossing. It can come hours late or not at all, so never rely on it for safety.'
-        : 'Notifications are not available in a browser. They need the app on a phone.'}
-    </Text>
-    {isBlocked && notifications.isSupported && <Notice isAlert text={NOTIFICATIONS_BLOCKED} actionLabel="Open system settings" onAction={openSystemSettings} />}
-    {value && <ChecksReminder />}
-  </Card>
-);

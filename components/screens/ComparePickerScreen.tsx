@@ -9,7 +9,6 @@ import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
 import {Column, Divider, Text} from 'components/core';
 import {useIsCompareFull} from 'hooks/useIsCompareFull';
-import {useWatchpointIds} from 'hooks/useWatchpointIds';
 import {cellOf} from 'river/watchpoint';
 import {ScreenProps} from 'routes';
 import {useStore} from 'store/state';
@@ -24,7 +23,7 @@ interface Change {
 }
 
 const PickerRow = ({id, isFull, onChange}: {id: string; isFull: boolean; onChange: (change: Change) => void}) => {
-  const watchpoint = useStore(state => state.watchpoints[id]);
+  const watchpoint = useStore(state => state.watchpoints.get(id));
   const isCompared = Boolean(watchpoint?.compareSlot);
   const toggle = useCallback(() => onChange({id, isCompared: !isCompared}), [onChange, id, isCompared]);
   return (
@@ -42,7 +41,7 @@ const PickerRow = ({id, isFull, onChange}: {id: string; isFull: boolean; onChang
 };
 
 export const ComparePickerScreen = ({navigation}: ScreenProps<'ComparePicker'>) => {
-  const ids = useWatchpointIds();
+  const ids = useStore(state => state.ids);
   const isFull = useIsCompareFull();
   const {mutate, isError} = useMutation({mutationFn: ({id, isCompared}: Change) => setCompared(id, isCompared)});
   const renderRow = useCallback(({item}: {item: string}) => <PickerRow id={item} isFull={isFull} onChange={mutate} />, [isFull, mutate]);

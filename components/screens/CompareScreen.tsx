@@ -19,7 +19,7 @@ const PICK = 'Pick watchpoints';
 const LEGEND = {history: 'History', forecast: 'Forecast median', reference: 'Own median (100%)'};
 
 const NothingCompared = () => {
-  const hasWatchpoints = useStore(state => Object.keys(state.watchpoints).length > 0);
+  const hasWatchpoints = useStore(state => state.ids.length > 0);
   return (
     <EmptyState
       icon="stats-chart-outline"

@@ -14,12 +14,13 @@ import {MAX_NOTE_LENGTH} from 'wording/inputs';
 const MAX_COUNTED = 10 * MAX_NOTE_LENGTH;
 
 export const NoteScreen = ({watchpoint}: WatchpointView) => {
-  const {control, text, isUnsaved, hasWriteFailed, guard} = useNoteEditor(watchpoint.id);
+  const {control, text, isUnsaved, hasWriteFailed, wasChangedElsewhere, guard} = useNoteEditor(watchpoint.id);
   const count = fitsIn(text, MAX_COUNTED) ? countCharacters(text) : `Over ${MAX_COUNTED}`;
   return (
     <Screen title="Note">
       <Card title={watchpoint.name} ruled={false}>
         {hasWriteFailed && <Notice isAlert text={WRITE_FAILED} />}
+        {wasChangedElsewhere && <Notice isAlert text="This note was also changed elsewhere. Both versions are kept below." />}
         <InputField
           control={control}
           name="text"

@@ -1,5 +1,4 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMutation} from '@tanstack/react-query';
 import {useCallback} from 'react';
 
 import {EmptyState} from 'components/content/EmptyState';
@@ -7,12 +6,15 @@ import {Footnote} from 'components/content/Footnote';
 import {IconButton} from 'components/content/IconButton';
 import {Screen} from 'components/content/Screen';
 import {Column} from 'components/core';
+import {RefreshStatus} from 'components/watchline/RefreshStatus';
 import {WatchlineNotices} from 'components/watchline/WatchlineNotices';
 import {WatchpointRow} from 'components/watchpoint/WatchpointRow';
+import {useEagerMutation} from 'hooks/useEagerMutation';
 import {useNow} from 'hooks/useNow';
 import {useOpen} from 'hooks/useOpen';
-import {useWatchpointIds} from 'hooks/useWatchpointIds';
-import {refreshAll, useRefreshProgress} from 'store/refresh';
+import {refreshAll} from 'store/refresh';
+import {useRefreshProgress} from 'store/refreshProgress';
+import {useStore} from 'store/state';
 import {CARD_GAP} from 'theme/layout';
 import {BANDS_ARE_PROMPTS} from 'wording/limitations';
 
@@ -26,11 +28,11 @@ const Footer = () => (
 );
 
 export const WatchlineScreen = () => {
-  const ids = useWatchpointIds();
+  const ids = useStore(state => state.ids);
   const now = useNow();
   const openSearch = useOpen('Search');
   const isRefreshing = useRefreshProgress(progress => progress.activeRuns > 0);
-  const {mutate: refresh, isPending: isPulled} = useMutation({mutationFn: refreshAll});
+  const {start: refresh, pending: pull} = useEagerMutation<void>(refreshAll);
   const renderRow = useCallback(
     ({item}: {item: string}) => (
       <Column style={{paddingTop: CARD_GAP}}>
@@ -67,11 +69,12 @@ export const WatchlineScreen = () => {
         keyExtractor={String}
         renderItem={renderRow}
         onRefresh={refresh}
-        refreshing={isPulled}
+        refreshing={pull !== null}
         maintainVisibleContentPosition={NO_ANCHORING}
         ListHeaderComponent={WatchlineNotices}
         ListFooterComponent={Footer}
       />
+      <RefreshStatus />
     </Screen>
   );
 };

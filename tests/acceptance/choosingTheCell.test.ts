@@ -135,7 +135,7 @@ test('an offer that fails, or turns out to have no discharge, cannot be saved', 
 });
 
 test.each([
-  [refusal(429, 'Too many requests'), 'Open-Meteo is limiting requests for now. Try again in a minute.'],
+  [refusal(429, 'Too many requests'), 'Open-Meteo had too many requests. Try again in a minute.'],
   [refusal(400, 'No data is available for this location'), 'No modeled river here'],
 ])('a refused fetch says why, and saves nothing', async (fault, message) => {
   await phone.launch();

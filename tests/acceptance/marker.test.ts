@@ -1,8 +1,9 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
-import {endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
-import {DAY, phone, START} from 'tests/support/phone';
-import {button, flip, isOn, openDetail, press, refresh, tap, textOf, type} from 'tests/support/user';
+import {days, endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
+import {DAY, HOUR, phone, START} from 'tests/support/phone';
+import {button, confirm, flip, isOn, openDetail, openTab, press, refresh, tap, textOf, type} from 'tests/support/user';
 
 const openEditor = async sample => {
   phone.store([sample]);
@@ -68,6 +69,78 @@ test('a bad percent names the range, and leaving asks before it is lost', async 
   expect(screen.getByLabelText('Percent of median')).toHaveDisplayValue('1500');
   await press('Back', 'Discard');
   expect(textOf(button('Marker'))).toBe('Marker Above 150% · notify off');
+});
+
+test('changing only Notify is saved, and on a stale cache the next crossing still notifies', async () => {
+  phone.standIn.misbehave('drop', {times: 1});
+  await openEditor({reading: scriptedReading(endingAt(100), START - 3 * DAY), marker: sampleMarker({notify: false, lastSideDate: '2026-11-19'})});
+  await flip('Notify', true);
+  await press('Save');
+  expect(textOf(button('Marker'))).toContain('notify on');
+  await refreshAt(200);
+  expect(phone.system.sent).toHaveLength(1);
+});
+
+test('flow that went 400, 250, 140 between two checks sends one notification, which says that it is back below', async () => {
+  phone.system.permission = 'granted';
+  phone.store([{reading: scriptedReading(endingAt(100), START - 3 * DAY), marker: sampleMarker({lastSideDate: '2026-11-19'})}]);
+  phone.standIn.script(sampleCell(0), {history: [...days(89, 100), 400, 250, 140]});
+  await phone.launch();
+  await refresh();
+  expect(phone.system.sent.map(({body}) => body)).toEqual([
+    '400% of recent median (400 m³/s) on 20 Nov. Flow was back below the marker on 22 Nov. This is modeled, not an official warning.',
+  ]);
+});
+
+test('deleting a watchpoint removes its notification, and no other', async () => {
+  phone.store([{}, {}]);
+  ['w1', 'w2'].forEach(id => phone.system.tray.set(id, {}));
+  await phone.launch();
+  await openDetail();
+  await confirm('Delete');
+  expect([...phone.system.tray.keys()]).toEqual(['w2']);
+});
+
+describe('a marker says what is in its way', () => {
+  const expectEverywhere = async (short, long) => {
+    await phone.launch();
+    expect(screen.getByText(long)).toBeOnTheScreen();
+    await openDetail();
+    expect(textOf(button('Marker'))).toBe(`Marker Above 150% · notify ${short}`);
+    await press('Marker');
+    expect(screen.getByText(long)).toBeOnTheScreen();
+  };
+
+  beforeEach(() => {
+    phone.system.permission = 'granted';
+    phone.store([{marker: sampleMarker()}], {backgroundEnabled: true});
+  });
+
+  (Platform.OS === 'android' ? test : test.skip)('a blocked channel', async () => {
+    phone.system.blockChannel('markers');
+    await expectEverywhere('blocked', /“Marker crossings” notifications are turned off/);
+  });
+
+  test('a task that the system refused', async () => {
+    phone.system.ignoresRegistration = true;
+    await expectEverywhere('on, but the system refused background checks', /did not accept the background task/);
+  });
+
+  test('no run that worked for 48 h, until one does', async () => {
+    await phone.launch();
+    phone.elapsed += 49 * HOUR;
+    phone.standIn.misbehave('drop', {times: 1});
+    await phone.runTaskFromColdStart();
+    await expectEverywhere('on, but background checks have stalled', /No background check has worked for over 48 hours/);
+    await press('Back', 'Back');
+    await openTab('Settings');
+    expect(screen.getByText(/^Last run: .*Refreshed 0 of 1\. Open-Meteo could not be reached\.$/)).toBeOnTheScreen();
+
+    await phone.runTaskFromColdStart();
+    await phone.launch();
+    await openDetail();
+    expect(textOf(button('Marker'))).toBe('Marker Above 150% · notify on');
+  });
 });
 
 test('a marker can be removed', async () => {

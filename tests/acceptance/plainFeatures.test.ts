@@ -92,7 +92,7 @@ describe('Settings', () => {
     await phone.settle();
     await phone.runTaskFromColdStart();
     await openSettings();
-    expect(screen.getByText(/^Last run: 2\d Nov, \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Last run: 2\d Nov, \d\d:\d\d\. There was nothing to check\.$/)).toBeOnTheScreen();
     await flip('Background checks', false);
     await phone.settle();
     expect(phone.system.registered.size).toBe(0);

@@ -112,7 +112,7 @@ describe('acceptance checks', () => {
     phone.system.isConnected = false;
     phone.standIn.misbehave('drop');
     await refresh();
-    expect(screen.getByText(`Refresh failed. This device is offline. Last good data: ${timeText(START - 2 * HOUR)}.`)).toBeOnTheScreen();
+    expect(screen.getByText(`Refresh failed. There was no connection. Last good data: ${timeText(START - 2 * HOUR)}.`)).toBeOnTheScreen();
     expect(textOf('context-card')).toContain('160%');
 
     await press('Share brief', 'Share');

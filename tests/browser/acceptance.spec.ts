@@ -87,7 +87,7 @@ test('8. Offline cache', async ({phone, page, context}) => {
   await phone.openDetail();
   await phone.goOffline();
   await phone.press('Refresh');
-  await expect(phone.text('Refresh failed. This device is offline. Last good data: 23 Nov, 12:05.')).toBeVisible();
+  await expect(phone.text('Refresh failed. There was no connection. Last good data: 23 Nov, 12:05.')).toBeVisible();
   await phone.press('Share brief', 'Share');
   await expect(phone.byId('brief-text')).toContainText('110 m³/s on 22 Nov 2026');
   await expect(phone.text('copied to the clipboard')).toBeVisible();

@@ -1,3 +1,7 @@
+import {Platform} from 'react-native';
+
+const IMPORTANCE = {NONE: 2, DEFAULT: 5};
+
 const forever = () => new Promise(() => undefined);
 
 /** The native side of a phone: what outlives the app's process, and the modules through which the app reaches it. */
@@ -19,7 +23,8 @@ export class FakeSystem {
   answerToPrompt = 'granted';
   prompts = 0;
   failNotify = false;
-  channels = new Set();
+  /** Android's channels, each with its importance. */
+  channels = new Map();
   /** Every notification that was sent, and those still in the tray, by id. */
   sent = [];
   tray = new Map();
@@ -35,7 +40,7 @@ export class FakeSystem {
   startProcess() {
     this.kill();
     let announceDeath;
-    const process = {isAlive: true, tasks: new Map(), tapListeners: new Set(), died: new Promise(resolve => (announceDeath = resolve))};
+    const process = {isAlive: true, tasks: new Map(), tapListeners: new Set(), connectionListeners: new Set(), died: new Promise(resolve => (announceDeath = resolve))};
     process.kill = () => {
       process.isAlive = false;
       announceDeath();
@@ -55,11 +60,12 @@ export class FakeSystem {
       '@react-native-async-storage/async-storage': guard(this.storageCalls(process)),
       '@react-native-community/netinfo': {
         configure: options => this.netInfoCalls.push(options),
+        addEventListener: listener => (process.connectionListeners.add(listener), listener({isConnected: this.isConnected}), () => process.connectionListeners.delete(listener)),
         refresh: async () => (this.netInfoCalls.push('refresh'), {isConnected: this.isConnected}),
       },
       'expo-notifications': {
         ...guard(this.notificationCalls()),
-        AndroidImportance: {DEFAULT: 5},
+        AndroidImportance: IMPORTANCE,
         setNotificationHandler: handler => (process.notificationHandler = handler),
         getLastNotificationResponse: () => this.lastTap,
         clearLastNotificationResponse: () => (this.lastTap = null),
@@ -84,6 +90,16 @@ export class FakeSystem {
   kill() {
     this.process?.kill();
     this.writesUntilKill = Infinity;
+  }
+
+  setConnected(isConnected) {
+    this.isConnected = isConnected;
+    this.process?.connectionListeners.forEach(listener => listener({isConnected}));
+  }
+
+  /** As the user can on Android, while the app's own permission stays granted. */
+  blockChannel(id) {
+    this.channels.set(id, IMPORTANCE.NONE);
   }
 
   tapNotification(identifier) {
@@ -119,17 +135,21 @@ export class FakeSystem {
       setItem: write,
       removeItem: key => write(key),
       // Not atomic, as on iOS.
+      multiSet: entries => entries.forEach(([key, text]) => write(key, text)),
       multiRemove: keys => keys.forEach(key => write(key)),
     };
   }
 
   notificationCalls() {
+    const isAndroid = Platform.OS === 'android';
     return {
-      setNotificationChannelAsync: id => void this.channels.add(id),
+      // An app cannot raise the importance of a channel that exists.
+      setNotificationChannelAsync: (id, {importance}) => void (isAndroid && !this.channels.has(id) && this.channels.set(id, importance)),
+      getNotificationChannelAsync: id => (isAndroid && this.channels.has(id) ? {id, importance: this.channels.get(id)} : null),
       getPermissionsAsync: () => ({status: this.permission}),
       requestPermissionsAsync: () => {
         this.prompts += 1;
-        if (this.permission === 'undetermined' && this.channels.size > 0) {
+        if (this.permission === 'undetermined' && (!isAndroid || this.channels.size > 0)) {
           this.permission = this.answerToPrompt;
         }
         return {status: this.permission};
@@ -139,7 +159,7 @@ export class FakeSystem {
         if (this.failNotify) {
           throw new Error('Could not schedule.');
         }
-        if (this.permission === 'granted' && this.channels.has(trigger.channelId)) {
+        if (this.permission === 'granted' && (!isAndroid || this.channels.get(trigger.channelId) > IMPORTANCE.NONE)) {
           this.sent.push(content);
           this.tray.set(identifier, content);
         }

@@ -6,7 +6,8 @@ import {StandIn} from 'standIn/server';
 import {sampleStorage} from 'tests/sampleData';
 import {FakeSystem} from 'tests/support/FakeSystem';
 
-configure({asyncUtilTimeout: 10_000});
+const FIND_TIMEOUT = 10_001;
+configure({asyncUtilTimeout: FIND_TIMEOUT});
 
 export const START = Date.parse('2026-11-23T14:05:00Z');
 export const HOUR = 3_600_000;
@@ -31,6 +32,10 @@ SHARED_LIBRARIES.forEach(name => {
 });
 
 let appStateListeners;
+
+// The preset makes this follow Date.now, which tests set forward and back.
+let skipped = 0;
+global.performance.now = () => Number(process.hrtime.bigint()) / 1e6 + skipped;
 
 /** One test's phone: the real app, with only its native modules replaced, talking HTTP to the stand-in. */
 export const phone = {
@@ -81,7 +86,7 @@ export const phone = {
 
   /** Waits until no refresh is running and every write has landed. */
   async settle() {
-    const {useRefreshProgress} = require('store/refresh');
+    const {useRefreshProgress} = require('store/refreshProgress');
     do {
       await act(() => new Promise(resolve => setTimeout(resolve, 10)));
     } while (useRefreshProgress.getState().activeRuns > 0);
@@ -90,6 +95,25 @@ export const phone = {
   async setAppState(state) {
     AppState.currentState = state;
     await act(async () => [...appStateListeners].forEach(listener => listener(state)));
+  },
+
+  /** Until the test ends, timers of a second or more run `speed` times faster, and both clocks move on by the time saved. */
+  hurry(speed) {
+    const realTimeout = setTimeout;
+    jest.spyOn(global, 'setTimeout').mockImplementation((callback, delay, ...args) => {
+      // The testing library's own time-out keeps its length.
+      if (!(delay >= 1000) || delay === FIND_TIMEOUT) {
+        return realTimeout(callback, delay, ...args);
+      }
+      const due = performance.now() + delay;
+      return realTimeout(
+        () => {
+          skipped += Math.max(0, due - performance.now());
+          callback();
+        },
+        Math.min(delay, 30_000) / speed,
+      );
+    });
   },
 
   /** Starts the process as the system would for a background run, and calls what the entry file defined as the task. */
@@ -126,6 +150,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanupAsync();
+  setTimeout.mockRestore?.();
   jest.dontMock('device/notifications');
   phone.system.kill();
   await phone.standIn.stop();

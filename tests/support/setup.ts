@@ -2,9 +2,6 @@ import fc from 'fast-check';
 
 fc.configureGlobal({seed: 20270106, numRuns: 150});
 
-// The preset makes this follow Date.now, which tests set forward and back.
-global.performance.now = () => Number(process.hrtime.bigint()) / 1e6;
-
 // A proxy from the environment must not get between the tests and their own loopback server.
 process.env.no_proxy = '127.0.0.1';
 

@@ -36,7 +36,7 @@ export const Navigator = () => {
 
   useEffect(() => {
     // Popping back to an open Detail closes its editors, so two can never hold the same note.
-    const openDetail = (id: string) => useStore.getState().watchpoints[id] && navigation.navigate('Detail', {id}, {pop: true});
+    const openDetail = (id: string) => useStore.getState().watchpoints.get(id) && navigation.navigate('Detail', {id}, {pop: true});
     return isReady ? notifications.onTap(openDetail) : undefined;
   }, [isReady, navigation]);
 
