@@ -2,9 +2,16 @@ import {countGraphemes, splitGraphemes} from 'unicode-segmenter/grapheme';
 
 // Control codes, invisible marks that ride along with pasted text, and halves of emoji, which no URL can carry.
 // eslint-disable-next-line no-control-regex
-const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ud800-\udfff]/gu;
+const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ud800-\udfff]/gu;
 // Roomy for the longest emoji. It bounds the work, and the bytes, that a limit in characters lets through.
 const MAX_UNITS_PER_CHARACTER = 16;
+// Shaping and normalizing take time with the square of such a run. No writing needs over 30, and joiners do not end one.
+const PILED_MARKS = /[\p{M}\p{Cf}\p{Grapheme_Extend}\p{Emoji_Modifier}]{31}/u;
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+export const hasPiledMarks = (text: string): boolean => PILED_MARKS.test(text.replace(INVISIBLE, ''));
+
+export const isBlank = (text: string): boolean => !VISIBLE.test(text);
 
 /** One line as it was meant: composed accents, single spaces, nothing invisible. */
 export const tidyLine = (text: string): string => text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();

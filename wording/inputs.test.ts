@@ -31,6 +31,10 @@ test('a name has 1–40 characters, and an emoji counts as one', () => {
   expect(read(nameFormSchema, {name: 'a'.repeat(41)})).toContain('at most 40');
 });
 
+test('a note with thousands of accents on one letter is not a short note', () => {
+  expect(read(noteFormSchema, {text: `a${'\u0301'.repeat(25_000)}`})).toContain('too many accents');
+});
+
 test('a note is kept exactly as typed, up to 2000 characters', () => {
   const text = `  two\n\nlines ${'🌊'.repeat(1987)}`;
   expect(read(noteFormSchema, {text})).toEqual({text});
@@ -42,6 +46,10 @@ test.each([
   ['150%', 150],
   ['150\u00a0%', 150],
   ['１５０％', 150],
+  ['١٥٠٪', 150],
+  ['۱۵۰', 150],
+  ['𝟙𝟝𝟘', 150],
+  ['%150', 150],
   ['50', 50],
   ['500', 500],
 ])('a marker of %j is %d', (typed, pct) => expect(read(markerPercentSchema, typed)).toBe(pct));

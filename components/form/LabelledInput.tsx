@@ -1,16 +1,20 @@
-import {ComponentRef, Ref, useId} from 'react';
+import {ComponentRef, Ref, useId, useImperativeHandle, useRef} from 'react';
 import {StyleSheet, TextInput, TextInputProps} from 'react-native';
 
 import {Column, Text} from 'components/core';
+import {useBoundedText} from 'hooks/useBoundedText';
 import {colors} from 'theme/colors';
 import {RADIUS, TOUCH_TARGET} from 'theme/layout';
 import {MAX_FONT_SCALE, typeScale} from 'theme/typography';
+import {FIELD_SIZE} from 'wording/inputs';
+
+type Input = ComponentRef<typeof TextInput>;
 
 export interface LabelledInputProps extends TextInputProps {
   label: string;
   hint?: string;
   error?: string;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
+  ref?: Ref<Input>;
 }
 
 const styles = StyleSheet.create({
@@ -30,7 +34,11 @@ const styles = StyleSheet.create({
 });
 
 /** It sets no `maxLength`, which would silently cut pasted text. The error says what is wrong instead. */
-export const LabelledInput = ({label, hint, error, ...props}: LabelledInputProps) => {
+export const LabelledInput = ({label, hint, error: ruleError, onChangeText, ref, ...props}: LabelledInputProps) => {
+  const input = useRef<Input>(null);
+  useImperativeHandle<Input | null, Input | null>(ref, () => input.current, []);
+  const {changeText, refusal} = useBoundedText(input, props.value ?? '', onChangeText, props.multiline ? FIELD_SIZE.multiline : FIELD_SIZE.line);
+  const error = refusal ?? ruleError;
   const messageId = useId();
   const message = error ?? hint;
   return (
@@ -46,6 +54,8 @@ export const LabelledInput = ({label, hint, error, ...props}: LabelledInputProps
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         {...props}
+        ref={input}
+        onChangeText={changeText}
         style={[styles.input, props.multiline && styles.multiline, error !== undefined && styles.invalid]}
       />
       {message !== undefined && (
