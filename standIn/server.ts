@@ -34,6 +34,8 @@ export class StandIn {
   cacheControls: (string | undefined)[] = [];
   readonly quota = new Quota(() => performance.now());
   latencyMs = 0;
+  /** The provider's source applies a search's region or country after the result limit, and its docs say before. */
+  qualifies: 'before the limit' | 'after the limit' = 'after the limit';
   clock: () => number = () => Date.now();
 
   private scripted = new Map<string, River>();
@@ -107,7 +109,7 @@ export class StandIn {
     };
 
     if (url.pathname !== '/v1/flood') {
-      return answer(() => (url.pathname === '/v1/search' ? answerSearch(url.searchParams) : refusal(404, 'Not Found')));
+      return answer(() => (url.pathname === '/v1/search' ? answerSearch(url.searchParams, this.qualifies === 'after the limit') : refusal(404, 'Not Found')));
     }
     const reason = this.outstanding >= MAX_OUTSTANDING ? 'Too many concurrent requests' : this.quota.charge(costOf(url.searchParams));
     if (reason !== null) {

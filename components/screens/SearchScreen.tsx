@@ -5,18 +5,20 @@ import {Waiting} from 'components/content/Waiting';
 import {LabelledInput} from 'components/form/LabelledInput';
 import {SamplePlaces} from 'components/search/SamplePlaces';
 import {SearchResults} from 'components/search/SearchResults';
+import {SpotResult} from 'components/search/SpotResult';
 import {usePlaceSearch} from 'hooks/usePlaceSearch';
 import {IS_SAMPLE} from 'network/hosts';
 import {retryMessage} from 'wording/failures';
+import {SEARCH_HINT} from 'wording/search';
 
 export const SearchScreen = () => {
-  const {text, setText, submit, query, inputError, isSearching, result, failure} = usePlaceSearch();
+  const {text, setText, submit, query, spot, inputError, advice, isSearching, result, failure} = usePlaceSearch();
   return (
     <Screen title="Search place">
       <Card>
         <LabelledInput
           label="Place"
-          hint="Search for a town on the river. Rivers and bridges are not listed."
+          hint={advice ?? SEARCH_HINT}
           error={inputError}
           value={text}
           onChangeText={setText}
@@ -29,6 +31,7 @@ export const SearchScreen = () => {
         {isSearching && <Waiting text="Searching…" />}
         {failure && <Notice isAlert text={failure === 'offline' ? 'Search needs a connection.' : retryMessage(failure)} actionLabel="Retry" onAction={submit} />}
       </Card>
+      {spot && <SpotResult spot={spot} />}
       {query !== undefined && result && <SearchResults query={query} result={result} />}
       {IS_SAMPLE && (text === '' || result?.places.length === 0) && <SamplePlaces onPick={setText} />}
     </Screen>
