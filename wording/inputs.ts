@@ -9,7 +9,7 @@ import {fitsIn, hasPiledMarks, isBlank, plainPunctuation, tidyLine} from 'utils/
 export const MAX_NOTE_LENGTH = 2000;
 
 /** In UTF-16 units. Far above each field's own rule, so that a text which only breaks that rule stays on screen to be shortened. */
-export const FIELD_SIZE = {line: 10_000, multiline: 100_000};
+export const FIELD_SIZE = {line: 10_000, multiline: 50_000};
 // A line costs far more to lay out than a letter.
 const MAX_LINES = 2 * MAX_NOTE_LENGTH;
 
