@@ -20,6 +20,7 @@ export type StackRoutes = {
   Note: WatchpointParams;
   Brief: WatchpointParams;
   ComparePicker: undefined;
+  Bands: undefined;
   About: undefined;
 };
 

@@ -1,28 +1,21 @@
-import {useEffect} from 'react';
-import {AppState} from 'react-native';
+import {useCallback, useEffect} from 'react';
 
 import {reconcileRegistration} from 'background/registration';
-import {onReconnect} from 'device/connectivity';
+import {useWhileInFront} from 'hooks/useWhileInFront';
+import {recheckClockStyle} from 'store/clockStyle';
 import {recheckPermission} from 'store/permission';
 import {refreshDue} from 'store/refresh';
 import {useStore} from 'store/state';
 import {loadStore} from 'store/storage';
 
-/** Loads the store, and catches up whenever the app comes to the front or the connection returns. */
+/** Loads the store, and catches up with whatever changed while the app was away. */
 export const useForegroundWork = (): void => {
   const isReady = useStore(state => state.load === 'ready');
-
-  useEffect(() => {
-    const catchUp = () => void (isReady ? Promise.all([reconcileRegistration(), recheckPermission(), refreshDue()]) : loadStore());
-    // iOS can mount the app for a background run, which must keep to its own limit of watchpoints.
-    if (!isReady || AppState.currentState !== 'background') {
-      catchUp();
-    }
-    const subscription = AppState.addEventListener('change', state => state === 'active' && catchUp());
-    const stopListening = onReconnect(() => AppState.currentState !== 'background' && catchUp());
-    return () => {
-      subscription.remove();
-      stopListening();
-    };
-  }, [isReady]);
+  useEffect(() => void loadStore(), []);
+  useWhileInFront(
+    useCallback(() => {
+      recheckClockStyle();
+      void (isReady ? Promise.all([reconcileRegistration(), recheckPermission(), refreshDue()]) : loadStore());
+    }, [isReady]),
+  );
 };

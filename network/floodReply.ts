@@ -5,7 +5,7 @@ import {daysBetween} from 'river/days';
 import {tidyCell} from 'river/grid';
 import {findForecastStart, timelineFromColumns} from 'river/timeline';
 import {Failure} from 'types/failure';
-import {isoDateSchema, MAX_FLOW, Point, Timeline} from 'types/river';
+import {isoDateSchema, latitudeSchema, MAX_FLOW, Point, Timeline} from 'types/river';
 import {roundTo} from 'utils/numbers';
 
 const MAX_DAYS = 400;
@@ -15,10 +15,10 @@ const listOf = <Item extends z.ZodTypeAny>(item: Item) => z.custom(list => Array
 
 const columnSchema = listOf(z.number().max(MAX_FLOW).nullable());
 
-const cellSchema = z.object({
-  latitude: z.number().min(-90).max(90),
-  // The grid's first column is centred just west of −180.
-  longitude: z.number().min(-181).max(181),
+// The grid's first column is centred just west of −180.
+export const cellLabelSchema = z.object({latitude: latitudeSchema, longitude: z.number().min(-181).max(181)});
+
+const cellSchema = cellLabelSchema.extend({
   daily: z.object({
     time: listOf(isoDateSchema),
     river_discharge: columnSchema,
@@ -35,7 +35,7 @@ export interface CellReply {
 }
 
 // The API gives two decimals. Holding to that keeps a speck of float noise from becoming a divisor.
-const readFlow = (value: number | null): number | null => (value === null || value < 0 ? null : roundTo(value, 2));
+export const readFlow = (value: number | null): number | null => (value === null || value < 0 ? null : roundTo(value, 2));
 
 const readCell = (body: unknown, requestedAt: number): CellReply => {
   const {latitude, longitude, daily} = checkReply(cellSchema, body);

@@ -32,7 +32,7 @@ const readAngle = (tokens: string[]): Angle | null => {
 };
 
 const degreesOf = ({parts: [degrees = 0, minutes = 0, seconds = 0], sign, direction}: Angle): number =>
-  (sign === '-' || direction === 'S' || direction === 'W' ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600) + 0;
+  (sign === '-' || direction === 'S' || direction === 'W' ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600) || 0;
 
 const hasValidMinutes = ({parts}: Angle): boolean => parts.slice(1).every(part => part < 60);
 

@@ -1,10 +1,15 @@
+import {greatest} from 'd3-array';
+
 import {percentOfMedian} from 'river/context';
 import {FORECAST_DAYS} from 'river/days';
-import {aroundDivider} from 'river/timeline';
-import {COMPARE_SLOTS, Watchpoint} from 'types/records';
-import {Reading, Timeline} from 'types/river';
+import {aroundDivider, plottedValue} from 'river/timeline';
+import {COMPARE_SLOTS, MARKER_RANGE, Watchpoint} from 'types/records';
+import {DayValue, Reading, Timeline} from 'types/river';
 
 const COMPARE_HISTORY_DAYS = 30;
+
+/** In percent. Without it, one spike in a dry season would flatten the other lines. */
+export const COMPARE_CEILING = MARKER_RANGE.max;
 
 export const lowestFreeSlot = (watchpoints: Watchpoint[]): number | null => COMPARE_SLOTS.find(slot => watchpoints.every(({compareSlot}) => compareSlot !== slot)) ?? null;
 
@@ -22,3 +27,9 @@ export const relativeTimeline = ({timeline, context: {baselineMedian}}: Reading)
         })),
       }
     : null;
+
+export const findPeakOverCeiling = ({days}: Timeline): (DayValue & {percent: number}) | undefined =>
+  greatest(
+    days.map(day => ({...day, percent: plottedValue(day) ?? 0})).filter(({percent}) => percent > COMPARE_CEILING),
+    day => day.percent,
+  );

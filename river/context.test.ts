@@ -1,11 +1,12 @@
-import {days, scriptedReading} from 'tests/sampleData';
-import {BAND_NAMES, describeStanding, explainBand} from 'wording/bands';
-import {listCautions} from 'wording/cautions';
+import {findCautions} from 'river/cautions';
+import {days} from 'tests/sampleData';
+import {notation, read, TODAY} from 'tests/support/words';
+import {BAND_NAMES, describeShare, explainBand} from 'wording/bands';
+import {describeCaution} from 'wording/cautions';
 import {changeText, percentText} from 'wording/display';
 
-const NOW = Date.parse('2026-11-23T14:05:00Z');
-const read = (...history) => scriptedReading({history: history.flat()}, NOW);
-const cautions = reading => listCautions({cellDistanceKm: 2, largerNearby: null}, reading, '2026-11-23');
+const explain = reading => explainBand(reading, TODAY, notation);
+const cautions = (reading, km = 2) => findCautions(km, reading, TODAY).map(caution => describeCaution(caution, notation));
 
 describe('context', () => {
   test('91×100, 160 is 160% and high relative', () => {
@@ -42,25 +43,25 @@ describe('context', () => {
 
   test('91×100, 149.6 is rising, and never shown as 150%', () => {
     const {context} = read(days(91, 100), 149.6);
-    expect([context.band, describeStanding(context)]).toEqual(['rising', '149.6% of median']);
+    expect([context.band, describeShare(context, null, 'median')]).toEqual(['rising', '149.6% of median']);
   });
 
   test('89×100, 400, 250, 130 is rising, and the explanation owns up to the fall', () => {
     const reading = read(days(89, 100), 400, 250, 130);
     expect(reading.context.band).toBe('rising');
-    expect(explainBand(reading)).toContain('It fell 48% in the last day and rose 30% over three days.');
+    expect(explain(reading)).toContain('flow fell 48% from the day before, and was 30% higher than three days earlier.');
   });
 
   test('89×100, 90, null, 120 looks back by calendar day', () => {
     const reading = read(days(89, 100), 90, null, 120);
     expect(reading.context).toMatchObject({change1d: null, change3d: 20, band: 'rising'});
-    expect(explainBand(reading)).toContain('The 1-day change could not be measured');
+    expect(explain(reading)).toContain('The 1-day change could not be measured');
   });
 
   test('88×100, null, 100, null, 145 is steady, and says that movement could not be measured', () => {
     const reading = read(days(88, 100), null, 100, null, 145);
     expect(reading.context).toMatchObject({change1d: null, change3d: null, band: 'steady'});
-    expect(explainBand(reading)).toContain('movement could not be measured');
+    expect(explain(reading)).toContain('movement could not be measured');
   });
 
   test('13 values are not enough, and 14 are', () => {
@@ -75,21 +76,21 @@ describe('context', () => {
   });
 
   test.each([
-    [80, 'high_relative', 'dry on most recent days, now flowing'],
-    [0.1, 'high_relative', 'dry on most recent days, now flowing'],
+    [80, 'high_relative', 'flowing in a mostly dry bed'],
+    [0.1, 'high_relative', 'flowing in a mostly dry bed'],
     [0.01, 'steady', 'a trace of flow'],
     [0, 'steady', 'no modeled flow'],
   ])('91×0, %d has no percent and is %s: "%s"', (latest, band, words) => {
     const reading = read(days(91, 0), latest);
     expect(reading.context).toMatchObject({baselineMedian: 0, pctOfMedian: null, band});
-    expect(explainBand(reading)).toContain(words);
-    expect(describeStanding(reading.context)).toContain(words);
+    expect(explain(reading)).toContain('Dry on most of the last 92 days, so there is no percent.');
+    expect(describeShare(reading.context, null)).toContain(words);
   });
 
   test('a river that dried for a few days and flows again says so, though its band is steady', () => {
     const reading = read(days(87, 100), 0, 0, 0, 0, 90);
     expect(reading.context.band).toBe('steady');
-    expect(explainBand(reading)).toContain('It rose from zero in the last day');
+    expect(explain(reading)).toContain('flow rose from zero the day before');
   });
 
   test('91×0.01, 0.02 is 200% and high relative, with the small-flow caution', () => {
@@ -108,7 +109,7 @@ describe('context', () => {
   });
 
   test('exactly 5 km is not over 5 km', () => {
-    const at = cellDistanceKm => listCautions({cellDistanceKm, largerNearby: null}, null, '2026-11-23');
+    const at = km => cautions(null, km);
     expect([at(5), at(5.001)]).toEqual([[], ['Cell may represent a different river.']]);
   });
 });

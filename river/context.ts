@@ -3,7 +3,7 @@ import {ascending, quantileSorted} from 'd3-array';
 import {shiftDay} from 'river/days';
 import {BAND_THRESHOLDS, FLOWING_FROM, MIN_BASELINE_DAYS, reaches} from 'river/thresholds';
 import {dayOn, historyOf} from 'river/timeline';
-import {Band, Context, IsoDate, Timeline} from 'types/river';
+import {Band, Context, DayFlow, IsoDate, Timeline} from 'types/river';
 
 export const percentOfMedian = (flow: number | null, median: number | null): number | null => (flow === null || !median ? null : (flow / median) * 100);
 
@@ -15,8 +15,7 @@ export const isHighRelative = (flow: number, median: number): boolean => {
 
 export const flowDaysBefore = (timeline: Timeline, date: IsoDate, days: number): number | null => dayOn(timeline, shiftDay(date, -days))?.discharge ?? null;
 
-export const knownHistory = (timeline: Timeline): {date: IsoDate; flow: number}[] =>
-  historyOf(timeline).flatMap(({date, discharge}) => (discharge === null ? [] : [{date, flow: discharge}]));
+export const knownHistory = (timeline: Timeline): DayFlow[] => historyOf(timeline).flatMap(({date, discharge}) => (discharge === null ? [] : [{date, flow: discharge}]));
 
 const percentChange = (from: number | null, to: number): number | null => (from ? ((to - from) / from) * 100 : null);
 

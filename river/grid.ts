@@ -8,7 +8,7 @@ import {roundTo} from 'utils/numbers';
 const GRID_STEP = 0.05;
 const GRID_LATITUDES = {south: -60, north: 90};
 const STEPS_AROUND = [-2, -1, 0, 1, 2];
-const FAR_CELL_KM = 5;
+export const FAR_CELL_KM = 5;
 
 /** Drops float32 noise, and wraps at the date line, since the API refuses a longitude beyond ±180. */
 export const tidyCell = ({lat, lon}: Point): Point => ({lat: roundTo(lat, 3), lon: roundTo(Math.abs(lon) > 180 ? lon - Math.sign(lon) * 360 : lon, 3)});

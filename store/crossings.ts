@@ -2,10 +2,12 @@ import pLimit from 'p-limit';
 
 import {notifications} from 'device/notifications';
 import {IS_SAMPLE} from 'network/hosts';
+import {useUses24Hours} from 'store/clockStyle';
 import {listWatchpoints, useStore} from 'store/state';
 import {editWatchpoint} from 'store/watchpoints';
 import {SAMPLE_DATA} from 'wording/limitations';
 import {announceCrossing} from 'wording/marker';
+import {notationFor} from 'wording/notation';
 
 const announcing = pLimit(1);
 
@@ -21,7 +23,8 @@ const announce = async (id: string): Promise<void> => {
   }
   const crossing = JSON.stringify(watchpoint.marker.pending);
   if (isAllowed && alreadySent.get(id) !== crossing) {
-    const {title, body} = announceCrossing(watchpoint.name, watchpoint.marker, watchpoint.marker.pending);
+    const notation = notationFor({unit: useStore.getState().settings.unit, uses24Hours: useUses24Hours.getState()});
+    const {title, body} = announceCrossing(watchpoint.name, watchpoint.marker, watchpoint.marker.pending, notation);
     await notifications.notify(IS_SAMPLE ? `${SAMPLE_DATA} · ${title}` : title, body, id);
     alreadySent.set(id, crossing);
   }

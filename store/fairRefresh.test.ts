@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import {refusal} from 'standIn/reply';
 import {endingAt, sampleCell, scriptedReading} from 'tests/sampleData';
+import {cellsIn} from 'tests/support/faults';
 import {HOUR, phone, START} from 'tests/support/phone';
 import {button, openDetail, press, refresh, review, textOf} from 'tests/support/user';
 
@@ -16,7 +17,6 @@ const store = count => {
 const SERVER_ERROR = refusal(500, 'Internal error');
 const TOO_MANY = refusal(429, 'Minutely API request limit exceeded.');
 
-const cellsIn = url => url.searchParams.get('latitude').split(',').length;
 const asksFor = index => url => {
   const [lats, lons] = ['latitude', 'longitude'].map(name => url.searchParams.get(name).split(',').map(Number));
   return lats.some((lat, at) => lat === sampleCell(index).lat && lons[at] === sampleCell(index).lon);

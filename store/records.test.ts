@@ -2,11 +2,14 @@ import fc from 'fast-check';
 
 import {decodeRecords, NewerFormat} from 'store/records';
 import {freshSeries, unpackReading} from 'store/series';
-import {generatedReading, sampleMarker, sampleStorage} from 'tests/sampleData';
+import {flatSeason, generatedReading, sampleMarker, sampleStorage} from 'tests/sampleData';
 import {anyReading, FETCHED_AT, spoiled} from 'tests/support/arbitraries';
+import {PREFERENCES} from 'tests/support/words';
 import {writeBrief} from 'wording/brief';
 
-const good = sampleStorage([{reading: generatedReading(500, 1, FETCHED_AT), note: 'Gauge', marker: sampleMarker()}], {backgroundEnabled: true});
+const good = sampleStorage([{reading: generatedReading(500, 1, FETCHED_AT), season: flatSeason([1, 2, 3, 4], FETCHED_AT), note: 'Gauge', marker: sampleMarker()}], {
+  backgroundEnabled: true,
+});
 
 test('any series comes back from storage as it went in', () => {
   fc.assert(fc.property(anyReading, reading => void expect(unpackReading(JSON.parse(JSON.stringify(freshSeries(reading))).cache)).toEqual(reading)));
@@ -31,8 +34,14 @@ test.each(Object.keys(good))('whatever %s holds, reading gives data or a named f
       } catch (error) {
         return void expect([error instanceof NewerFormat, JSON.parse(damaged).format > JSON.parse(good[key]).format]).toEqual([true, true]);
       }
-      const {watchpoints, series, notes, settings, damaged: reported} = decoded.data;
-      const opened = {watchpoint: watchpoints.get('w1'), series: series.get('w1'), note: notes.get('w1'), settings: !reported.some(({kind}) => kind === 'settings') && settings};
+      const {watchpoints, series, seasons, notes, settings, damaged: reported} = decoded.data;
+      const opened = {
+        watchpoint: watchpoints.get('w1'),
+        series: series.get('w1'),
+        season: seasons.get('w1'),
+        note: notes.get('w1'),
+        settings: !reported.some(({kind}) => kind === 'settings') && settings,
+      };
       // A changed version of the cell is a change of river, which leaves the old caches behind.
       if (opened.watchpoint?.cellVersion > 0) {
         return;
@@ -42,7 +51,12 @@ test.each(Object.keys(good))('whatever %s holds, reading gives data or a named f
       expect(decoded.orphans).toEqual([]);
       const reading = unpackReading(opened.series?.cache);
       if (reading && opened.watchpoint) {
-        expect(writeBrief({watchpoint: opened.watchpoint, reading, lastError: opened.series.lastError, now: FETCHED_AT, isSample: false})).not.toMatch(/NaN|Infinity|undefined/);
+        expect(
+          writeBrief(
+            {watchpoint: opened.watchpoint, reading, season: seasons.get('w1') ?? null, lastError: opened.series.lastError, now: FETCHED_AT, isSample: false},
+            PREFERENCES,
+          ),
+        ).not.toMatch(/NaN|Infinity|undefined/);
       }
     }),
     {numRuns: 400},

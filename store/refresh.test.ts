@@ -4,18 +4,14 @@ import {range} from 'd3-array';
 import {refusal} from 'standIn/reply';
 import {days, endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
 import {floodReply} from 'tests/support/arbitraries';
+import {cellsIn, editDaily, editJson, editText} from 'tests/support/faults';
 import {DAY, HOUR, phone, START} from 'tests/support/phone';
 import {addPlace, confirm, openDetail, openTab, press, refresh, textOf, type} from 'tests/support/user';
 import {FAILURE_CAUSES} from 'wording/failures';
 
 const reading = scriptedReading(endingAt(120), START - HOUR);
 const many = count => range(count).map(() => ({reading}));
-const cellsIn = url => url.searchParams.get('latitude').split(',').length;
 const pullToRefresh = () => act(async () => fireEvent(screen.getByTestId('watchline'), 'refresh'));
-
-const editText = edit => right => ({...right, body: edit(right.body)});
-const editJson = edit => editText(body => JSON.stringify(edit(JSON.parse(body))));
-const editDaily = edit => editJson(reply => ({...reply, daily: {...reply.daily, ...edit(reply.daily)}}));
 
 describe('a bad reply', () => {
   test.each([
@@ -172,7 +168,7 @@ describe('during a refresh', () => {
       await openDetail();
       await confirm('Delete');
     });
-    expect([...phone.system.storage.keys()].sort()).toEqual(['sample/series/w2', 'sample/settings', 'sample/watchpoint/w2']);
+    expect([...phone.system.storage.keys()].sort()).toEqual(['sample/season/w2', 'sample/series/w2', 'sample/settings', 'sample/watchpoint/w2']);
     expect(phone.system.sent).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
 import {max} from 'd3-array';
 
 import {lowestFreeSlot} from 'river/compare';
-import {isStale} from 'river/freshness';
+import {freshContext} from 'river/freshness';
 import {isSameLevel, restartMarker} from 'river/marker';
 import {locateCell} from 'river/watchpoint';
 import {CACHE_KINDS, recordKey} from 'store/keys';
@@ -74,6 +74,5 @@ export const setMarker = (id: string, rule: MarkerRule | null): Promise<void> =>
     if (marker && isSameLevel(marker, rule)) {
       return {marker: {...marker, notify: rule.notify, pending: rule.notify ? marker.pending : null}};
     }
-    const cache = series.get(id)?.cache;
-    return {marker: restartMarker({...marker, ...rule}, cache && !isStale(cache.fetchedAt, Date.now()) ? cache.context : null)};
+    return {marker: restartMarker({...marker, ...rule}, freshContext(series.get(id)?.cache, Date.now()))};
   });

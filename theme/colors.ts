@@ -4,6 +4,8 @@ export const colors = {
   accentPressed: '#0050B3',
   navy: '#142D56',
   range: '#98CBFF',
+  /** The usual range. It lets the grid show through. */
+  usual: 'rgba(77, 77, 77, 0.16)',
   tint: '#ECF6FF',
   page: '#F6F8FC',
   card: '#FFFFFF',

@@ -33,3 +33,12 @@ const countOf = (pattern: RegExp, text: string): number => text.match(pattern)?.
 /** A slightly generous estimate for Lato, for laying out text before it can be measured. */
 export const estimateTextWidth = (text: string, variant: TextVariant, fontScale: number): number =>
   (text.length * 0.49 + countOf(/\d/g, text) * 0.1 + countOf(/%/g, text) * 0.35) * typeScale[variant].fontSize * fontScale;
+
+export const estimateTextHeight = (text: string, variant: TextVariant, fontScale: number, width: number): number => {
+  // A word that does not fit moves to the next line whole.
+  const lines = text.split(' ').reduce<string[]>((before, word) => {
+    const longer = `${before.at(-1)} ${word}`;
+    return before.length > 0 && estimateTextWidth(longer, variant, fontScale) <= width ? [...before.slice(0, -1), longer] : [...before, word];
+  }, []);
+  return lines.length * typeScale[variant].lineHeight * fontScale;
+};

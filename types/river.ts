@@ -33,6 +33,11 @@ export interface DayValue {
   p75: number | null;
 }
 
+export interface DayFlow {
+  date: IsoDate;
+  flow: number;
+}
+
 /** Consecutive days, oldest first. `forecastStart` lies outside them when one side is missing. */
 export interface Timeline {
   forecastStart: IsoDate;

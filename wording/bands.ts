@@ -1,8 +1,12 @@
-import {flowDaysBefore, knownHistory} from 'river/context';
+import {knownHistory} from 'river/context';
+import {HISTORY_DAYS, shiftDay} from 'river/days';
 import {MarkerLevel} from 'river/marker';
+import {findMovement} from 'river/movement';
 import {BAND_THRESHOLDS, FLOWING_FROM, MIN_BASELINE_DAYS, reaches} from 'river/thresholds';
-import {Band, Context, Reading} from 'types/river';
-import {changeSizeText, ChangeSpan, dayText, flowText, percentText} from 'wording/display';
+import {Band, Context, IsoDate, Reading, Timeline} from 'types/river';
+import {paragraph, percentText} from 'wording/display';
+import {describeMovement} from 'wording/movement';
+import {Notation} from 'wording/notation';
 import {counted} from 'wording/plural';
 
 export const BAND_NAMES: Record<Band, string> = {
@@ -15,66 +19,52 @@ export const BAND_NAMES: Record<Band, string> = {
 
 const {highRelative, rising3d, changing1d, changing3d} = BAND_THRESHOLDS;
 
+/** In the order in which they are tried. */
 export const BAND_RULES: Record<Band, string> = {
-  high_relative: `High relative means ${highRelative}% of the recent median or more, or flow in a bed that was mostly dry.`,
-  rising: `Rising means up ${rising3d}% or more over three days.`,
-  changing: `Changing means a move of at least ${changing1d}% in a day or ${changing3d}% over three days.`,
-  steady: `Steady means no measured move of ${changing1d}% in a day or ${changing3d}% over three days.`,
   insufficient: `Not enough data means fewer than ${MIN_BASELINE_DAYS} days of history have a value.`,
+  high_relative: `High relative means ${highRelative}% of the recent median or more, or flow in a bed that was mostly dry.`,
+  rising: `Rising means up ${rising3d}% or more on three days earlier.`,
+  changing: `Changing means a change of at least ${changing1d}% in a day or ${changing3d}% in three.`,
+  steady: `Steady means no measured change of ${changing1d}% in a day or ${changing3d}% in three.`,
 };
 
-const SPAN_WORDS: Record<ChangeSpan, string> = {1: 'in the last day', 3: 'over three days'};
+const describeDryBed = (latest: number): string => (latest === 0 ? 'no modeled flow' : reaches(latest, FLOWING_FROM) ? 'flowing in a mostly dry bed' : 'a trace of flow');
 
-const describeDryBed = (latest: number): string =>
-  latest === 0 ? 'no modeled flow' : reaches(latest, FLOWING_FROM) ? 'dry on most recent days, now flowing' : 'dry on most recent days, now a trace of flow';
-
-/** Where the latest value stands against the median, short enough for a list row. */
-export const describeStanding = ({latest, baselineMedian, pctOfMedian}: Context, marker?: MarkerLevel | null): string => {
+/** Where the latest value stands against the median. A list row has room for a shorter `medianName`. */
+export const describeShare = ({latest, baselineMedian, pctOfMedian}: Context, marker: MarkerLevel | null, medianName = 'its recent median'): string => {
   if (pctOfMedian !== null) {
-    return `${percentText(pctOfMedian, marker)} of median`;
+    return `${percentText(pctOfMedian, marker)} of ${medianName}`;
   }
   return latest !== null && baselineMedian === 0 ? describeDryBed(latest) : 'no recent median';
 };
 
-const describeMove = ({timeline, context}: Reading, span: ChangeSpan): string | null => {
-  const change = span === 1 ? context.change1d : context.change3d;
-  if (change !== null) {
-    const size = changeSizeText(change, span);
-    return `${change === 0 ? 'did not change' : `${change > 0 ? 'rose' : 'fell'} ${size === '0%' ? 'less than 1%' : size}`} ${SPAN_WORDS[span]}`;
-  }
-  const wasDry = context.latestDate !== null && flowDaysBefore(timeline, context.latestDate, span) === 0;
-  return wasDry ? `${context.latest === 0 ? 'stayed at zero' : 'rose from zero'} ${SPAN_WORDS[span]}` : null;
+/** They are "the last" days only for as long as that is true. */
+const nameHistory = ({forecastStart}: Timeline, today: IsoDate, notation: Notation): string =>
+  forecastStart === today && !notation.isLasting ? `last ${HISTORY_DAYS} days` : `${HISTORY_DAYS} days to ${notation.day(shiftDay(forecastStart, -1))}`;
+
+/** The days that the recent median rests on. */
+export const describeBaseline = (timeline: Timeline, today: IsoDate, notation: Notation): string => {
+  const known = knownHistory(timeline).length;
+  return `${known < HISTORY_DAYS ? `${known} of the ` : ''}${nameHistory(timeline, today, notation)}`;
 };
 
-const describeMovement = (reading: Reading): string => {
-  const lastDay = describeMove(reading, 1);
-  const threeDays = describeMove(reading, 3);
-  if (lastDay && threeDays) {
-    return `It ${lastDay} and ${threeDays}.`;
-  }
-  const measured = lastDay ?? threeDays;
-  return measured
-    ? `It ${measured}. The ${lastDay ? '3-day' : '1-day'} change could not be measured, because a day is missing.`
-    : 'Its movement could not be measured, because days are missing.';
-};
-
-/** The figures behind the band, and the direction of the last day, which can run against it. */
-export const explainBand = (reading: Reading, marker?: MarkerLevel | null, formatDay = dayText): string => {
-  const {latest, latestDate, baselineMedian, pctOfMedian, band} = reading.context;
-  if (latest === null || latestDate === null) {
-    return 'The model gave no history for this cell, so there is no latest value or recent median.';
-  }
-  const day = formatDay(latestDate);
-  const movement = describeMovement(reading);
+const giveReason = ({timeline, context: {band, baselineMedian, latest}}: Reading, today: IsoDate, notation: Notation): string => {
+  const known = knownHistory(timeline);
   if (baselineMedian === null) {
-    const known = counted(knownHistory(reading.timeline).length, 'day');
-    return `On ${day} modeled flow was ${flowText(latest)}. ${movement} A recent median needs ${MIN_BASELINE_DAYS} days of history, and this cell has ${known}.`;
+    return `A recent median needs ${MIN_BASELINE_DAYS} days of history, and this cell has ${counted(known.length, 'day')}.`;
   }
-  if (pctOfMedian === null) {
-    const standing =
-      latest === 0 ? `There was ${describeDryBed(latest)} on ${day} or on most recent days.` : `This cell was ${describeDryBed(latest)}: ${flowText(latest)} on ${day}.`;
-    return `${standing} ${movement} With a recent median of zero, there is no percent.`;
+  if (baselineMedian > 0) {
+    return band === 'high_relative' ? `High relative starts at ${highRelative}% of the recent median.` : BAND_RULES[band];
   }
-  const reason = band === 'high_relative' ? `High relative starts at ${highRelative}%.` : BAND_RULES[band];
-  return `On ${day} modeled flow was ${percentText(pctOfMedian, marker)} of its recent median. ${movement} ${reason}`;
+  const isMostOfAll = known.filter(({flow}) => flow === 0).length > HISTORY_DAYS / 2;
+  const dryness = `Dry on most of the ${isMostOfAll ? nameHistory(timeline, today, notation) : `${known.length} days with a value`}, so there is no percent.`;
+  return paragraph(dryness, latest !== 0 && `In a dry bed, High relative starts at ${notation.flow(FLOWING_FROM)}.`);
+};
+
+/** The reason for the band, and the direction of the latest day, which can run against it. */
+export const explainBand = (reading: Reading, today: IsoDate, notation: Notation): string => {
+  const movement = findMovement(reading);
+  return movement
+    ? paragraph(describeMovement(movement, notation), giveReason(reading, today, notation))
+    : 'The model gave no history for this cell, so there is no latest value or recent median.';
 };

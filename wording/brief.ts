@@ -1,21 +1,25 @@
+import {findCautions} from 'river/cautions';
 import {FORECAST_DAYS, modelDay, shiftDay} from 'river/days';
 import {dayOn} from 'river/timeline';
 import {cellOf} from 'river/watchpoint';
 import {FailureKind} from 'types/failure';
-import {Watchpoint} from 'types/records';
+import {Season, Watchpoint} from 'types/records';
 import {IsoDate, Reading, Timeline} from 'types/river';
-import {BAND_NAMES, describeStanding, explainBand} from 'wording/bands';
-import {listCautions} from 'wording/cautions';
-import {cellCoordinates, distanceText, FLOW_UNIT, flowText, fullDayText, fullTimeText, rangeText} from 'wording/display';
-import {describeFetchState} from 'wording/failures';
-import {LIMITATIONS, NOT_A_WARNING, OPEN_METEO_URL, SAMPLE_DATA, UNCERTAINTY} from 'wording/limitations';
-import {describeOutlook} from 'wording/outlook';
+import {BAND_NAMES, describeBaseline, explainBand} from 'wording/bands';
+import {describeCaution} from 'wording/cautions';
+import {cellCoordinates, distanceText, paragraph} from 'wording/display';
+import {describeFailedRefresh, describeStaleness} from 'wording/failures';
+import {NO_HISTORY, writeHeadline} from 'wording/headline';
+import {LIMITATIONS, NOT_A_WARNING, OPEN_METEO_URL, SAMPLE_DATA} from 'wording/limitations';
+import {Notation, notationFor, Preferences} from 'wording/notation';
+import {explainNoStanding, USUAL_MEANS} from 'wording/season';
 
 const CHECKPOINT_DAYS = [7, FORECAST_DAYS];
 
 interface BriefFacts {
   watchpoint: Watchpoint;
   reading: Reading;
+  season: Season | null;
   lastError: FailureKind | null;
   now: number;
   isSample: boolean;
@@ -23,46 +27,53 @@ interface BriefFacts {
 
 const bullet = (line: string) => `• ${line}`;
 
-const describeCheckpoint = (timeline: Timeline, dayNumber: number, today: IsoDate): string => {
+const describeCheckpoint = (timeline: Timeline, dayNumber: number, today: IsoDate, notation: Notation): string => {
   const date = shiftDay(timeline.forecastStart, dayNumber - 1);
   const {median = null, p25 = null, p75 = null} = dayOn(timeline, date) ?? {};
-  const middle = median === null ? 'unavailable' : flowText(median);
-  const range = p25 === null || p75 === null ? 'unavailable' : `${rangeText(p25, p75)} ${FLOW_UNIT}`;
-  return `Day ${dayNumber} (${fullDayText(date)}${date < today ? ', already passed' : ''}): forecast median ${middle}, p25–p75 ${range}.`;
+  const middle = median === null ? 'unavailable' : notation.flow(median);
+  const range = p25 === null || p75 === null ? 'unavailable' : notation.range(p25, p75);
+  return `Day ${dayNumber} (${notation.day(date)}${date < today ? ', already passed' : ''}): forecast median ${middle}, p25–p75 ${range}.`;
 };
 
-const describeLatest = ({context}: Reading, {marker}: Watchpoint): string[] => [
-  context.latest === null || context.latestDate === null
-    ? 'Latest value: unavailable.'
-    : `Latest value: ${flowText(context.latest)} on ${fullDayText(context.latestDate)}, ${describeStanding(context, marker)}.`,
-  `Recent median: ${context.baselineMedian === null ? 'unavailable' : flowText(context.baselineMedian)}.`,
-  `Band: ${BAND_NAMES[context.band]} (an evidence prompt).`,
-];
-
 /** Opens with the disclaimer, because message previews cut off the end. The private note is never passed in. */
-export const writeBrief = ({watchpoint, reading, lastError, now, isSample}: BriefFacts): string => {
+export const writeBrief = ({watchpoint, reading, season, lastError, now, isSample}: BriefFacts, preferences: Preferences): string => {
+  const notation = notationFor({...preferences, isLasting: true});
   const today = modelDay(now);
-  const cautions = [...describeFetchState(reading.fetchedAt, lastError, now, fullTimeText), ...listCautions(watchpoint, reading, today)];
+  const {timeline, context, fetchedAt} = reading;
+  const {latest, season: standing, forecast} = writeHeadline({reading, season, marker: watchpoint.marker, today}, notation);
+  const cautions = [
+    lastError && describeFailedRefresh(lastError, fetchedAt, notation),
+    describeStaleness(fetchedAt, now, notation),
+    ...findCautions(watchpoint.cellDistanceKm, reading, today).map(caution => describeCaution(caution, notation)),
+  ].filter(caution => caution !== null);
   const sections = [
+    [`River flow brief: ${NOT_A_WARNING}.`, isSample && `${SAMPLE_DATA}: these figures are invented and describe no real river.`],
     [
-      `River flow brief: ${NOT_A_WARNING}.`,
-      ...(isSample ? [`${SAMPLE_DATA}: these figures are generated and describe no real river.`] : []),
       watchpoint.name,
-      `Model cell ${cellCoordinates(cellOf(watchpoint))} (${distanceText(watchpoint.cellDistanceKm)} from ${watchpoint.placeLabel}).`,
+      latest ? `${latest.flow} on ${latest.day}, ${latest.share}.` : `${NO_HISTORY}.`,
+      `${BAND_NAMES[context.band]} (an evidence prompt).`,
+      latest && (standing ? paragraph(standing.text, standing.notes) : explainNoStanding(season)),
+      forecast.text,
     ],
-    cautions.length > 0 ? ['Keep in mind', ...cautions.map(bullet)] : [],
-    ['Recent flow', ...describeLatest(reading, watchpoint).map(bullet), explainBand(reading, watchpoint.marker, fullDayText)],
+    [cautions.length > 0 && 'Keep in mind', ...cautions.map(bullet)],
     [
-      'Forecast',
-      describeOutlook(reading, today, fullDayText).text,
-      ...CHECKPOINT_DAYS.map(dayNumber => bullet(describeCheckpoint(reading.timeline, dayNumber, today))),
-      `The p25–p75 range is ${UNCERTAINTY}`,
+      'Figures',
+      bullet(`Model cell ${cellCoordinates(cellOf(watchpoint))}, ${distanceText(watchpoint.cellDistanceKm)} from ${watchpoint.placeLabel}.`),
+      context.baselineMedian !== null && bullet(`Recent median: ${notation.fineFlow(context.baselineMedian)} (${describeBaseline(timeline, today, notation)}).`),
+      bullet(explainBand(reading, today, notation)),
+      ...CHECKPOINT_DAYS.map(dayNumber => bullet(describeCheckpoint(timeline, dayNumber, today, notation))),
+      bullet('p25–p75 is the middle half of the forecasts: one in four is higher, and one in four is lower.'),
+      standing && bullet(USUAL_MEANS),
     ],
-    ['Source', `GloFAS via Open-Meteo (${OPEN_METEO_URL}), Copernicus Emergency Management Service, CC BY 4.0.`, `Fetched ${fullTimeText(reading.fetchedAt)}. Model days are UTC.`],
+    [
+      'Source',
+      `GloFAS via Open-Meteo (${OPEN_METEO_URL}), Copernicus Emergency Management Service, CC BY 4.0.`,
+      `Fetched ${notation.time(fetchedAt)}. Written on ${notation.day(today)}. Days are UTC.`,
+    ],
     ['Limitations', LIMITATIONS],
   ];
   return sections
-    .filter(lines => lines.length > 0)
-    .map(lines => lines.join('\n'))
+    .map(lines => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
     .join('\n\n');
 };

@@ -1,8 +1,7 @@
-import {millisecondsInDay} from 'date-fns/constants';
-
-import {isInFuture, isStale, STALE_AFTER_HOURS} from 'river/freshness';
+import {isInFuture, isStale} from 'river/freshness';
 import {FailureKind} from 'types/failure';
-import {fullTimeText, timeText} from 'wording/display';
+import {paragraph} from 'wording/display';
+import {Notation} from 'wording/notation';
 import {counted} from 'wording/plural';
 
 export const NO_RIVER = 'No modeled river here';
@@ -52,17 +51,8 @@ export const describeDamage = (kinds: ('watchpoint' | 'note' | 'settings')[]): s
     .join(' ');
 };
 
-/** Stale and failed can both be true, and then both are said. */
-export const describeFetchState = (fetchedAt: number | null, lastError: FailureKind | null, now: number, formatTime: typeof fullTimeText = timeText): string[] => {
-  const lines: string[] = [];
-  if (lastError) {
-    lines.push(`Refresh failed. ${FAILURE_CAUSES[lastError]}${fetchedAt === null ? '' : ` Last good data: ${formatTime(fetchedAt)}.`}`);
-  }
-  if (fetchedAt !== null && isStale(fetchedAt, now)) {
-    const days = Math.floor((now - fetchedAt) / millisecondsInDay);
-    const age = days >= 2 ? `${days} days ago` : `over ${STALE_AFTER_HOURS} hours ago`;
-    const reason = isInFuture(fetchedAt, now) ? 'which is ahead of this device’s clock' : age;
-    lines.push(`This data is stale: it was fetched ${formatTime(fetchedAt)}, ${reason}.`);
-  }
-  return lines;
-};
+export const describeFailedRefresh = (kind: FailureKind, lastGoodAt: number | null, notation: Notation): string =>
+  paragraph('Refresh failed.', FAILURE_CAUSES[kind], lastGoodAt !== null && `Last good data: ${notation.time(lastGoodAt)}.`);
+
+export const describeStaleness = (fetchedAt: number, now: number, notation: Notation): string | null =>
+  isStale(fetchedAt, now) ? `This data is stale: it was fetched ${notation.time(fetchedAt)}${isInFuture(fetchedAt, now) ? ', which is ahead of this device’s clock' : ''}.` : null;

@@ -7,7 +7,9 @@ export const LIMITATIONS =
 
 export const BANDS_ARE_PROMPTS = 'Each band is an evidence prompt, not a flood category.';
 
-export const UNCERTAINTY = 'the middle half of the model’s runs: one run in four is higher, and one in four is lower. The later weeks are much less certain.';
+export const EVIDENCE_PROMPT_MEANS = 'An evidence prompt is a reason to look closer, at a gauge or official warnings. It is not a flood category, and says nothing about safety.';
+
+export const RECENT_MEDIAN_MEANS = 'The recent median is the middle value of the last 92 days: half of them had more flow, and half had less.';
 
 export const OPEN_METEO_URL = 'https://open-meteo.com/';
 

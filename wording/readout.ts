@@ -1,46 +1,77 @@
 import {percentOfMedian} from 'river/context';
+import {modelDay} from 'river/days';
 import {MarkerLevel} from 'river/marker';
+import {UsualRange} from 'river/season';
 import {hasRange, hasValue, plottedValue} from 'river/timeline';
 import {DayValue, IsoDate} from 'types/river';
-import {dayText, flowText, percentText, rangeText, weekdayText} from 'wording/display';
-import {UNCERTAINTY} from 'wording/limitations';
+import {capitalised, paragraph, percentText} from 'wording/display';
+import {localDay, Notation} from 'wording/notation';
+import {isUsuallyDry} from 'wording/season';
 
 export interface DayReadout {
   heading: string;
   value: string;
   detail: string;
+  /** Empty if past years give no range for the day. */
+  usual: string;
 }
 
-const describeDetail = (day: DayValue, median: number | null, marker?: MarkerLevel | null): string => {
+const FULL_LABELS = {range: 'Middle half of forecasts (p25–p75)', median: 'the recent median', usual: 'Usual for this date'};
+const COMPACT_LABELS = {range: 'p25–p75', median: 'median', usual: 'Usual'};
+
+interface ReadoutStyle {
+  median: number | null;
+  marker: MarkerLevel | null;
+  notation: Notation;
+  /** With large text, the readout must still leave room for the plot. */
+  isCompact: boolean;
+}
+
+const labelsFor = ({isCompact}: Pick<ReadoutStyle, 'isCompact'>) => (isCompact ? COMPACT_LABELS : FULL_LABELS);
+
+const describeDetail = (day: DayValue, style: ReadoutStyle): string => {
   if (day.kind === 'forecast') {
-    return day.p25 === null || day.p75 === null ? 'Range (p25–p75) unavailable' : `Middle half of runs (p25–p75): ${rangeText(day.p25, day.p75)}`;
+    return day.p25 === null || day.p75 === null ? 'Range (p25–p75) unavailable' : `${labelsFor(style).range}: ${style.notation.bareRange(day.p25, day.p75)}`;
   }
   if (day.discharge === null) {
-    return 'The model gave no value for this day';
+    return 'No modeled value';
   }
-  const percent = percentOfMedian(day.discharge, median);
-  return percent === null ? 'Modeled daily mean' : `${percentText(percent, marker)} of the recent median`;
+  const percent = percentOfMedian(day.discharge, style.median);
+  return percent === null ? 'Modeled daily mean' : capitalised(`${percentText(percent, style.marker)} of ${labelsFor(style).median}`);
 };
 
-export const describeDay = (day: DayValue, median: number | null, marker?: MarkerLevel | null): DayReadout => {
+/** For keeping room, before past years are known. */
+export const longestUsual = (isCompact: boolean): string => `${labelsFor({isCompact}).usual}: 00,000–00,000`;
+
+const describeUsual = (usual: UsualRange, style: ReadoutStyle): string =>
+  `${labelsFor(style).usual}: ${isUsuallyDry(usual) ? 'dry' : style.notation.bareRange(usual.p25, usual.p75)}`;
+
+export const describeDay = (day: DayValue, usual: UsualRange | null, style: ReadoutStyle): DayReadout => {
   const value = plottedValue(day);
   return {
-    heading: `${weekdayText(day.date)} · ${day.kind === 'history' ? 'history' : 'forecast median'}`,
-    value: value === null ? 'Unavailable' : flowText(value),
-    detail: describeDetail(day, median, marker),
+    heading: `${style.notation.weekday(day.date)} · ${day.kind === 'history' ? 'history' : 'forecast median'}`,
+    value: value === null ? 'Unavailable' : style.notation.flow(value),
+    detail: describeDetail(day, style),
+    usual: usual ? describeUsual(usual, style) : '',
   };
 };
 
 /** A cached forecast never turns into history, so on a later day the divider is no longer today. */
-export const describeDivider = (forecastStart: IsoDate, today: IsoDate): string => (forecastStart === today ? 'Today' : `Forecast from ${dayText(forecastStart)}`);
+export const describeDivider = (forecastStart: IsoDate, today: IsoDate, notation: Notation): string =>
+  forecastStart === today ? 'Today' : `Forecast from ${notation.day(forecastStart)}`;
 
 export const describeUncertainty = (forecast: DayValue[]): string => {
   const hasMedian = forecast.some(hasValue);
   if (!forecast.some(hasRange)) {
-    return hasMedian
-      ? 'The forecast range (p25–p75) is unavailable, so the line looks surer than it is. The later weeks are much less certain.'
-      : 'The forecast median and its range (p25–p75) are unavailable for this cell.';
+    return hasMedian ? 'The forecast range (p25–p75) is unavailable, so the line looks surer than it is.' : 'The forecast median and its range (p25–p75) are unavailable.';
   }
-  const unseen = forecast.every(day => day.p25 === day.p75) ? ' Here it has no width, because those runs agree.' : '';
-  return `${hasMedian ? '' : 'The forecast median is unavailable. '}The shading is ${UNCERTAINTY}${unseen}`;
+  return paragraph(
+    !hasMedian && 'The forecast median is unavailable.',
+    forecast.every(day => day.p25 === day.p75) ? 'The blue shading has no width, because those forecasts agree.' : 'One forecast in four is above the blue shading.',
+    'The later weeks are much less certain.',
+  );
 };
+
+/** Only while the phone is on another date than the model. */
+export const describeUtcDays = (now: number, notation: Notation): string | null =>
+  localDay(now) === modelDay(now) ? null : `Days are UTC, where today is ${notation.day(modelDay(now))}.`;

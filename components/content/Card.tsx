@@ -8,11 +8,13 @@ interface Props {
   /** Sits beside the title, or under it when there is no room. */
   aside?: ReactNode;
   ruled?: boolean;
+  /** For the cards that must share the first screenful. */
+  isTight?: boolean;
   testID?: string;
 }
 
-export const Card = ({title, aside, ruled = true, testID, children}: PropsWithChildren<Props>) => (
-  <Column testID={testID} fill="card" padX={CARD_PADDING} padY={CARD_PADDING} gap={10}>
+export const Card = ({title, aside, ruled = true, isTight = false, testID, children}: PropsWithChildren<Props>) => (
+  <Column testID={testID} fill="card" padX={CARD_PADDING} padY={isTight ? 12 : CARD_PADDING} gap={isTight ? 8 : 10}>
     {title !== undefined && (
       <Row justify="space-between" gap={8} wrap>
         <Text role="heading" variant="heading">

@@ -13,7 +13,7 @@ const COLUMN_GAP = 8;
 /** A grid of figures under their labels. It drops columns until no figure has to break. */
 export const Figures = ({figures, columns}: {figures: Figure[]; columns: number}) => {
   const {width, fontScale} = useContentSize();
-  const widest = Math.max(...figures.flatMap(({label, value}) => [estimateTextWidth(value, 'figure', fontScale), estimateTextWidth(label, 'label', fontScale) * 1.35]));
+  const widest = Math.max(...figures.flatMap(({label, value}) => [estimateTextWidth(value, 'figure', fontScale), estimateTextWidth(label, 'label', fontScale) * 1.3]));
   const fitting = Math.max(1, Math.min(columns, Math.floor(width / (widest + COLUMN_GAP))));
   return (
     <Row wrap align="flex-start" style={{rowGap: 10}}>

@@ -7,7 +7,14 @@ export type IconName = ComponentProps<typeof Ionicons>['name'];
 
 export const iconFont = Ionicons.font as Record<string, number>;
 
-/** Decoration only: the control or text beside it carries the meaning. */
-export const Icon = ({name, size = 20, color = 'accent'}: {name: IconName; size?: number; color?: ColorKey}) => (
-  <Ionicons aria-hidden name={name} size={size} color={colors[color]} />
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorKey;
+  /** Only for an icon that says something which no text beside it does. */
+  label?: string;
+}
+
+export const Icon = ({name, size = 20, color = 'accent', label}: Props) => (
+  <Ionicons {...(label ? {role: 'img', 'aria-label': label} : {'aria-hidden': true})} name={name} size={size} color={colors[color]} />
 );

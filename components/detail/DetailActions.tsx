@@ -6,6 +6,7 @@ import {Card} from 'components/content/Card';
 import {DeleteRow} from 'components/content/DeleteRow';
 import {Notice} from 'components/content/Notice';
 import {useIsCompareFull} from 'hooks/useIsCompareFull';
+import {useNotation} from 'hooks/useNotation';
 import {useNotifyObstacle} from 'hooks/useNotifyObstacle';
 import {useOpen} from 'hooks/useOpen';
 import {WatchpointView} from 'hooks/useWatchpoint';
@@ -15,7 +16,6 @@ import {refreshOne} from 'store/refresh';
 import {useStore} from 'store/state';
 import {setCompared} from 'store/watchpoints';
 import {tidyLine} from 'utils/text';
-import {timeText} from 'wording/display';
 import {WAITING_FOR_QUOTA, WRITE_FAILED} from 'wording/failures';
 import {summariseMarker} from 'wording/marker';
 
@@ -23,7 +23,8 @@ import {summariseMarker} from 'wording/marker';
 const RefreshRow = ({watchpoint: {id}, reading, lastError}: WatchpointView) => {
   const {mutate, isPending} = useMutation({mutationFn: () => refreshOne(id)});
   const isPaused = useIsPaused();
-  const fetched = reading && timeText(reading.fetchedAt);
+  const notation = useNotation();
+  const fetched = reading && notation.time(reading.fetchedAt);
   const result = lastError ? `Failed${fetched ? ` · last good ${fetched}` : ''}` : fetched ? `Fetched ${fetched}` : undefined;
   return <ActionRow label="Refresh" icon="refresh" value={!isPending ? result : isPaused ? WAITING_FOR_QUOTA : 'Refreshing…'} onPress={mutate} disabled={isPending} />;
 };

@@ -6,11 +6,13 @@ import {Waiting} from 'components/content/Waiting';
 import {Text} from 'components/core';
 import {readingFigures} from 'components/watchpoint/readingFigures';
 import {CellChoice} from 'hooks/useCellChoice';
+import {useNotation} from 'hooks/useNotation';
 import {useNow} from 'hooks/useNow';
+import {findCautions} from 'river/cautions';
 import {modelDay} from 'river/days';
 import {distanceKm} from 'river/grid';
 import {Point} from 'types/river';
-import {listCautions} from 'wording/cautions';
+import {describeCaution} from 'wording/cautions';
 import {cellCoordinates, distanceText} from 'wording/display';
 import {NO_RIVER, retryMessage} from 'wording/failures';
 
@@ -25,7 +27,8 @@ const NoRiver = ({hasOffers}: {hasOffers: boolean}) => (
 
 /** The selected cell on Review: where it is, what flows in it, and any cautions. */
 export const CellCard = ({place, choice}: {place: Point; choice: CellChoice}) => {
-  const {selected, failure, isFetching, largerNearby, picked, surroundings} = choice;
+  const {selected, failure, isFetching, picked, surroundings} = choice;
+  const notation = useNotation();
   const today = modelDay(useNow());
   const noRiver = <NoRiver hasOffers={Boolean(surroundings?.offers.length)} />;
 
@@ -38,10 +41,10 @@ export const CellCard = ({place, choice}: {place: Point; choice: CellChoice}) =>
     ];
     return (
       <Card testID="cell-card" title="River cell">
-        <Figures columns={2} figures={reading ? [...location, ...readingFigures(reading, 'Recent median')] : location} />
+        <Figures columns={2} figures={reading ? [...location, ...readingFigures(reading, today, notation)] : location} />
         {!reading && noRiver}
-        {listCautions({cellDistanceKm, largerNearby}, reading, today).map(caution => (
-          <Notice key={caution} text={caution} />
+        {findCautions(cellDistanceKm, reading, today).map(caution => (
+          <Notice key={caution.kind} text={describeCaution(caution, notation)} />
         ))}
       </Card>
     );

@@ -9,12 +9,12 @@ import {Column, Text} from 'components/core';
 import {CellChoice} from 'hooks/useCellChoice';
 import {distanceKm} from 'river/grid';
 import {Offer, Point} from 'types/river';
-import {distanceText, flowText} from 'wording/display';
+import {distanceText} from 'wording/display';
 import {NO_RIVER} from 'wording/failures';
 
 const TITLE = 'Modeled flows nearby';
 
-const averageText = (meanFlow: number) => `About ${flowText(meanFlow)} on average`;
+const averageText = (meanFlow: number) => `About ${meanFlow.toFixed(2)} m³/s on average`;
 
 const OfferRow = ({offer, choice: {picked, pick}}: {offer: Offer; choice: CellChoice}) => {
   const choose = useCallback(() => pick(offer), [pick, offer]);

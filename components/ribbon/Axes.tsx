@@ -1,16 +1,9 @@
-import {format} from 'd3-format';
 import {View} from 'react-native';
 
 import {Text} from 'components/core';
-import {Frame} from 'components/ribbon/geometry';
+import {GUTTER_GAP, tickText} from 'components/ribbon/layOutPlot';
+import {Frame} from 'components/ribbon/scales';
 import {estimateTextWidth, TextVariant, typeScale} from 'theme/typography';
-
-const GUTTER_GAP = 4;
-
-export const tickText = format(',~f');
-
-export const gutterWidth = (labels: string[], fontScale: number): number =>
-  Math.ceil(Math.max(...labels.map(label => estimateTextWidth(label, 'caption', fontScale)))) + 2 * GUTTER_GAP;
 
 interface ValueAxisProps {
   frame: Frame;
@@ -27,7 +20,7 @@ export const ValueAxis = ({frame, ticks, suffix = '', width, fontScale}: ValueAx
         key={tick}
         variant="caption"
         color="textSecondary"
-        style={{position: 'absolute', right: GUTTER_GAP, top: frame.y(tick) - (typeScale.caption.lineHeight * fontScale) / 2}}>
+        style={{position: 'absolute', right: GUTTER_GAP, top: frame.tickY(tick) - (typeScale.caption.lineHeight * fontScale) / 2}}>
         {tickText(tick) + suffix}
       </Text>
     ))}

@@ -1,3 +1,4 @@
+import {greatest} from 'd3-array';
 import {useCallback} from 'react';
 import {useStore} from 'zustand';
 
@@ -6,7 +7,7 @@ import {Column, Row, Text} from 'components/core';
 import {Selection, stepBy} from 'components/ribbon/selection';
 import {useContentSize} from 'hooks/useContentSize';
 import {RADIUS, TOUCH_TARGET} from 'theme/layout';
-import {estimateTextWidth, TextVariant, typeScale} from 'theme/typography';
+import {estimateTextHeight, TextVariant} from 'theme/typography';
 import {DayReadout} from 'wording/readout';
 
 interface Props {
@@ -26,21 +27,22 @@ const StepButton = ({selection, readouts, days}: Props & {days: -1 | 1}) => {
 };
 
 /** The tooltip. It sits above the plot, where a finger cannot cover it, and has room for its longest day, so the plot never jumps. */
-export const Readout = (props: Props) => {
+export const Readout = ({longestUsual, ...props}: Props & {longestUsual: string}) => {
   const {width, fontScale, hasLargeText} = useContentSize();
-  const layOut = (part: keyof DayReadout, variant: TextVariant, padX: number) => {
-    const room = width - 2 * padX;
-    const widest = Math.max(...props.readouts.map(readout => estimateTextWidth(readout[part], variant, fontScale)));
-    return {part, variant, padX, height: Math.ceil(widest / room) * typeScale[variant].lineHeight * fontScale};
-  };
+  const layOut = (part: keyof DayReadout, variant: TextVariant, padX: number, texts = props.readouts.map(readout => readout[part])) => ({
+    part,
+    variant,
+    padX,
+    height: estimateTextHeight(greatest(texts, text => text.length) ?? '', variant, fontScale, width - 2 * padX),
+  });
   const heading = layOut('heading', 'caption', PADDING);
   const value = layOut('value', hasLargeText ? 'heading' : 'title', TOUCH_TARGET);
-  const detail = layOut('detail', 'caption', PADDING);
+  const parts = [heading, value, layOut('detail', 'caption', PADDING), layOut('usual', 'caption', PADDING, [longestUsual])];
 
   return (
     <Column fill="page" padY={PADDING} style={{borderRadius: RADIUS}}>
       <Column testID="ribbon-readout" accessible>
-        {[heading, value, detail].map(({part, variant, padX, height}) => (
+        {parts.map(({part, variant, padX, height}) => (
           <Column key={part} padX={padX} justify="center" style={{minHeight: height}}>
             <Text variant={variant} color={part === 'value' ? 'text' : 'textSecondary'} centered>
               <LiveText {...props} part={part} />

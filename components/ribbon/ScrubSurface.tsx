@@ -6,7 +6,8 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {useStore} from 'zustand';
 
 import {Cursor, CursorStop} from 'components/ribbon/Cursor';
-import {Frame, indexAt} from 'components/ribbon/geometry';
+import {indexAt} from 'components/ribbon/geometry';
+import {Frame} from 'components/ribbon/scales';
 import {restOn, Selection, stepBy} from 'components/ribbon/selection';
 import {DayReadout} from 'wording/readout';
 
@@ -73,7 +74,7 @@ export const ScrubSurface = ({selection, frame: {width, height}, stops, readouts
         aria-valuemin={0}
         aria-valuemax={dayCount - 1}
         aria-valuenow={restingIndex}
-        aria-valuetext={readout && `${readout.heading}, ${readout.value}, ${readout.detail}`}
+        aria-valuetext={readout && Object.values(readout).filter(Boolean).join(', ')}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={onAction}
         onKeyDown={onKeyDown}

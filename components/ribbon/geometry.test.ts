@@ -1,19 +1,23 @@
 import fc from 'fast-check';
 
-import {chooseDateTicks, fitFrame, indexAt, INSET, traceShapes} from 'components/ribbon/geometry';
+import {chooseDateTicks, indexAt, traceShapes, traceUsual} from 'components/ribbon/geometry';
+import {layOutPlot} from 'components/ribbon/layOutPlot';
+import {fitDates, fitValues, INSET} from 'components/ribbon/scales';
 import {aroundDivider, plottedValue} from 'river/timeline';
-import {days, sampleWatchpoint, scriptedReading} from 'tests/sampleData';
+import {days, flatSeason, sampleWatchpoint, scriptedReading} from 'tests/sampleData';
 import {anyReading, FETCHED_AT} from 'tests/support/arbitraries';
-import {describeStanding, explainBand} from 'wording/bands';
+import {notation, PREFERENCES, TODAY} from 'tests/support/words';
+import {explainBand} from 'wording/bands';
 import {writeBrief} from 'wording/brief';
 import {describeOutlookBriefly} from 'wording/outlook';
 import {describeDay} from 'wording/readout';
 
 const HEIGHT = 200;
+const SEASON = flatSeason([0, 0.5, 2, 900], FETCHED_AT);
 
 const draw = ({timeline, context}, width = 300, isNear = false) => {
   const shown = isNear ? aroundDivider(timeline, 14, 14) : timeline;
-  const frame = fitFrame({timelines: [shown], reference: context.baselineMedian, width, height: HEIGHT});
+  const frame = fitDates(fitValues({timelines: [shown], reference: context.baselineMedian, height: HEIGHT}), [shown], width);
   return {shown, frame, shapes: traceShapes(shown, frame)};
 };
 
@@ -24,13 +28,12 @@ test('no path or text has NaN, Infinity, undefined or a minus zero', () => {
   forAnyDrawing(({shown, frame, shapes}, reading) => {
     const {context} = reading;
     const texts = [
-      ...shown.days.flatMap(day => Object.values(describeDay(day, context.baselineMedian))),
-      describeStanding(context),
-      describeOutlookBriefly(reading, '2026-11-23') ?? '',
-      writeBrief({watchpoint: sampleWatchpoint(0), reading, lastError: null, now: FETCHED_AT, isSample: false}),
+      ...shown.days.flatMap(day => Object.values(describeDay(day, null, {median: context.baselineMedian, marker: null, notation}))),
+      describeOutlookBriefly(reading, TODAY, notation) ?? '',
+      writeBrief({watchpoint: sampleWatchpoint(0), reading, season: SEASON, lastError: null, now: FETCHED_AT, isSample: false}, PREFERENCES),
     ];
     expect(texts.join('\n')).not.toMatch(/NaN|Infinity|undefined|null|[−-]0(\.0+)?(%| m)/);
-    expect(explainBand(reading)).not.toMatch(/normal|safe|danger|flood level/i);
+    expect(explainBand(reading, TODAY, notation)).not.toMatch(/normal|safe|danger|flood level/i);
     expect(JSON.stringify([shapes, frame.ticks])).not.toMatch(/NaN|Infinity|null/);
   });
 });
@@ -76,4 +79,19 @@ test('the near view refits the axis without an old spike', () => {
   const reading = scriptedReading({history: [10_000, ...days(91, 100)]}, FETCHED_AT);
   expect(draw(reading).frame.ticks.at(-1)).toBe(10_000);
   expect(draw(reading, 300, true).frame.ticks.at(-1)).toBe(120);
+});
+
+test('the usual range raises the axis to at most twice the highest other value, is cut off there, and moves no day sideways', () => {
+  fc.assert(
+    fc.property(fc.integer({min: 1, max: 90_000}), fc.double({min: 0, max: 30, noNaN: true}), fc.constantFrom(1, 35.3147), (flow, times, factor) => {
+      const {timeline} = scriptedReading({history: days(92, flow), spread: 0}, FETCHED_AT);
+      const request = {timelines: [timeline], reference: flow, convert: value => value * factor, width: 358, height: HEIGHT, fontScale: 1};
+      const {frame} = layOutPlot({...request, highestUsual: flow * times});
+      const top = frame.ticks.at(-1) / factor;
+      expect([top >= flow * Math.min(Math.max(times, 1), 1.25) * 0.999, top <= flow * 2.001]).toEqual([true, true]);
+      expect(frame.width).toBe(layOutPlot(request).frame.width);
+      const shape = traceUsual(timeline, days(122, {p25: 0, p75: flow * times}), frame);
+      expect(Math.min(...shape.match(/(?<=,)-?[\d.]+/g).map(Number))).toBeGreaterThanOrEqual(INSET);
+    }),
+  );
 });

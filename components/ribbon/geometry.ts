@@ -1,49 +1,11 @@
-import {max, min, pairs} from 'd3-array';
-import {scaleLinear} from 'd3-scale';
+import {min, pairs} from 'd3-array';
 import {area, line} from 'd3-shape';
 
+import {Frame, INSET} from 'components/ribbon/scales';
 import {daysBetween} from 'river/days';
+import {UsualRange} from 'river/season';
 import {forecastOf, hasRange, hasValue, historyOf, plottedValue} from 'river/timeline';
 import {DayValue, IsoDate, Timeline} from 'types/river';
-
-/** Room around the data, so that a dot on an edge is drawn whole. */
-export const INSET = 7;
-
-// An axis for a dry bed would otherwise have no height, or ticks finer than the model's two decimals.
-const LOWEST_TOP = 0.05;
-const TICK_COUNT = 4;
-
-export interface Frame {
-  width: number;
-  height: number;
-  /** Round values from zero. The last is the top of the axis. */
-  ticks: number[];
-  x: (date: IsoDate) => number;
-  y: (value: number) => number;
-}
-
-interface FrameRequest {
-  /** Everything that must fit. Several timelines share one frame in Compare. */
-  timelines: Timeline[];
-  /** The level of the dotted line. */
-  reference: number | null;
-  width: number;
-  height: number;
-}
-
-export const dateExtent = (timelines: Timeline[]): [first: IsoDate, last: IsoDate] => {
-  const ends = timelines.flatMap(({days, forecastStart}) => [days[0]?.date ?? forecastStart, days.at(-1)?.date ?? forecastStart]).sort();
-  return [ends[0] ?? '', ends.at(-1) ?? ''];
-};
-
-export const fitFrame = ({timelines, reference, width, height}: FrameRequest): Frame => {
-  const [first, last] = dateExtent(timelines);
-  const values = timelines.flatMap(({days}) => days.flatMap(day => [plottedValue(day), day.p75]));
-  const highest = max([...values, reference], value => value) ?? 0;
-  const x = scaleLinear([0, daysBetween(first, last)], [INSET, width - INSET]);
-  const y = scaleLinear([0, highest === 0 ? 1 : Math.max(highest, LOWEST_TOP)], [height - INSET, INSET]).nice(TICK_COUNT);
-  return {width, height, ticks: y.ticks(TICK_COUNT), x: date => x(daysBetween(first, date)), y};
-};
 
 export interface Shapes {
   history: string;
@@ -53,6 +15,8 @@ export interface Shapes {
   dots: {x: number; y: number; kind: DayValue['kind']}[];
   /** Likewise for the range. */
   rangeBars: string;
+  /** An arrowhead over each day on which a line is off the top. */
+  overflow: string;
   dividerX: number;
 }
 
@@ -80,8 +44,18 @@ export const traceShapes = (timeline: Timeline, {x, y, width}: Frame): Shapes =>
       .filter((_, index) => isLone(forecast, index, hasRange))
       .map(day => `M${dayX(day)},${lowY(day)}V${highY(day)}`)
       .join(''),
+    overflow: timeline.days
+      .filter(day => valueY(day) < INSET - 0.01)
+      .map(day => `M${dayX(day)},0l3.5,${INSET}h-7Z`)
+      .join(''),
     dividerX: !lastPast ? 0 : forecast.length === 0 ? Math.min(dayX(lastPast) + INSET, width - 1) : (dayX(lastPast) + x(timeline.forecastStart)) / 2,
   };
+};
+
+/** Cut off at the top of the axis, which it may raise only so far. */
+export const traceUsual = ({days}: Timeline, usual: (UsualRange | null)[], {x, y}: Frame): string => {
+  const edge = (side: 'p25' | 'p75') => (_: DayValue, index: number) => Math.max(y(usual[index]?.[side] ?? 0), INSET);
+  return area((day: DayValue) => x(day.date), edge('p25'), edge('p75')).defined((_, index) => Boolean(usual[index]))(days) ?? '';
 };
 
 /** The day under a finger. Anything beyond an end selects that end. */

@@ -6,7 +6,7 @@ export interface SelectionState {
   restingIndex: number;
 }
 
-/** The selected day lives outside React, so a drag renders the readout's three strings and nothing else. */
+/** The selected day lives outside React, so a drag renders the readout's strings and nothing else. */
 export type Selection = StoreApi<SelectionState>;
 
 export const createSelection = (index: number): Selection => createStore(() => ({index, restingIndex: index}));

@@ -8,14 +8,16 @@ import {Screen} from 'components/content/Screen';
 import {Text} from 'components/core';
 import {shareText} from 'device/share';
 import {useNow} from 'hooks/useNow';
+import {usePreferences} from 'hooks/usePreferences';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {IS_SAMPLE} from 'network/hosts';
 import {writeBrief} from 'wording/brief';
 import {NO_CACHE} from 'wording/failures';
 
-export const BriefScreen = ({watchpoint, reading, lastError}: WatchpointView) => {
+export const BriefScreen = ({watchpoint, reading, season, lastError}: WatchpointView) => {
   const now = useNow();
-  const brief = reading ? writeBrief({watchpoint, reading, lastError, now, isSample: IS_SAMPLE}) : NO_CACHE;
+  const preferences = usePreferences();
+  const brief = reading ? writeBrief({watchpoint, reading, season, lastError, now, isSample: IS_SAMPLE}, preferences) : NO_CACHE;
   const {mutate: share, data: delivery, isError} = useMutation({mutationFn: () => shareText(brief)});
   return (
     <Screen title="Share brief">

@@ -1,17 +1,14 @@
+import {CompareRow} from 'components/compare/CompareRow';
 import {Button} from 'components/content/Button';
 import {Card} from 'components/content/Card';
 import {EmptyState} from 'components/content/EmptyState';
 import {Footnote} from 'components/content/Footnote';
-import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
 import {Text} from 'components/core';
 import {Legend} from 'components/ribbon/Legend';
-import {Sparkline} from 'components/ribbon/Sparkline';
-import {WatchpointRow} from 'components/watchpoint/WatchpointRow';
 import {useCompareBoard} from 'hooks/useCompareBoard';
 import {useNow} from 'hooks/useNow';
 import {useOpen} from 'hooks/useOpen';
-import {modelDay} from 'river/days';
 import {useStore} from 'store/state';
 import {BANDS_ARE_PROMPTS} from 'wording/limitations';
 
@@ -47,11 +44,8 @@ export const CompareScreen = () => {
             <Legend names={LEGEND} />
             <Button label={PICK} look="outlined" onPress={openPicker} />
           </Card>
-          {rows.map(({id, context, timeline}) => (
-            <WatchpointRow key={id} testID="compare-row" id={id} now={now}>
-              {timeline && <Sparkline timeline={timeline} board={board} today={modelDay(now)} />}
-              {context && !timeline && <Notice text={`No percent to draw: ${context.baselineMedian === 0 ? 'the recent median is zero' : 'too few days for a recent median'}.`} />}
-            </WatchpointRow>
+          {rows.map(row => (
+            <CompareRow key={row.id} {...row} board={board} now={now} />
           ))}
           <Footnote text={BANDS_ARE_PROMPTS} />
         </>

@@ -5,32 +5,36 @@ import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
 import {ContextCard} from 'components/detail/ContextCard';
 import {DetailActions} from 'components/detail/DetailActions';
+import {Headline} from 'components/detail/Headline';
 import {RibbonCard} from 'components/ribbon/RibbonCard';
+import {useNotation} from 'hooks/useNotation';
 import {useNow} from 'hooks/useNow';
 import {useOpen} from 'hooks/useOpen';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {modelDay} from 'river/days';
-import {describeFetchState, NO_CACHE} from 'wording/failures';
+import {describeFailedRefresh, NO_CACHE} from 'wording/failures';
 import {LIMITATIONS} from 'wording/limitations';
 
 export const DetailScreen = (view: WatchpointView) => {
-  const {watchpoint, reading, lastError} = view;
+  const {watchpoint, reading, season, lastError} = view;
   const now = useNow();
-  const today = modelDay(now);
+  const notation = useNotation();
   const openBrief = useOpen('Brief', watchpoint.id);
-  const notices = [...describeFetchState(reading?.fetchedAt ?? null, lastError, now), ...(reading ? [] : [NO_CACHE])];
 
   return (
     <Screen title={watchpoint.name} right={<IconButton label="Share" icon="share-outline" onPress={openBrief} disabled={!reading} />}>
-      {notices.length > 0 && (
+      {reading ? (
+        <>
+          <Headline {...view} reading={reading} now={now} />
+          <RibbonCard timeline={reading.timeline} context={reading.context} season={season} marker={watchpoint.marker} now={now} />
+          <ContextCard watchpoint={watchpoint} reading={reading} today={modelDay(now)} />
+        </>
+      ) : (
         <Card>
-          {notices.map(notice => (
-            <Notice key={notice} isAlert text={notice} />
-          ))}
+          {lastError && <Notice isAlert text={describeFailedRefresh(lastError, null, notation)} />}
+          <Notice text={NO_CACHE} />
         </Card>
       )}
-      {reading && <RibbonCard timeline={reading.timeline} context={reading.context} marker={watchpoint.marker} today={today} />}
-      {reading && <ContextCard watchpoint={watchpoint} reading={reading} today={today} />}
       <DetailActions {...view} />
       <Footnote text={LIMITATIONS} />
     </Screen>

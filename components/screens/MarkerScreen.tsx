@@ -7,11 +7,13 @@ import {Text} from 'components/core';
 import {DiscardDialog} from 'components/form/DiscardDialog';
 import {InputField} from 'components/form/InputField';
 import {SegmentsField} from 'components/form/SegmentsField';
+import {LevelText} from 'components/marker/LevelText';
 import {NotifyCard} from 'components/marker/NotifyCard';
 import {useMarkerEditor} from 'hooks/useMarkerEditor';
 import {WatchpointView} from 'hooks/useWatchpoint';
+import {LOOK_BACK_DAYS} from 'river/marker';
 import {MARKER_RANGE} from 'types/records';
-import {describeMarkerLevel, DIRECTION_NAMES} from 'wording/marker';
+import {DIRECTION_NAMES} from 'wording/marker';
 
 export const MarkerScreen = ({watchpoint, reading}: WatchpointView) => {
   const {control, level, notify, setNotify, isBlocked, submit, canSave, remove, writeError, guard} = useMarkerEditor(watchpoint);
@@ -27,9 +29,9 @@ export const MarkerScreen = ({watchpoint, reading}: WatchpointView) => {
           enterKeyHint="done"
         />
         <SegmentsField control={control} name="direction" label="Direction" names={DIRECTION_NAMES} />
-        {level && <Text variant="small">{describeMarkerLevel(level, reading?.context ?? null)}</Text>}
+        {level && <LevelText level={level} marker={watchpoint.marker} reading={reading} />}
         <Text variant="small" color="textSecondary">
-          Only the latest modeled day is compared with the marker. The forecast is not checked.
+          Each check reads the days since the last one, up to {LOOK_BACK_DAYS}. The forecast is not checked.
         </Text>
       </Card>
       <NotifyCard value={notify} onChange={setNotify} isBlocked={isBlocked} />

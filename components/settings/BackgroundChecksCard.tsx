@@ -6,10 +6,10 @@ import {SwitchRow} from 'components/content/SwitchRow';
 import {Text} from 'components/core';
 import {ObstacleNotice} from 'components/watchpoint/ObstacleNotice';
 import {useBackgroundChecks} from 'hooks/useBackgroundChecks';
+import {useNotation} from 'hooks/useNotation';
 import {useNow} from 'hooks/useNow';
 import {areChecksOverdue} from 'river/freshness';
 import {useStore} from 'store/state';
-import {timeText} from 'wording/display';
 import {WRITE_FAILED} from 'wording/failures';
 import {CHECKS_UNAVAILABLE, describeRunResult, TASK_NOT_REMOVED} from 'wording/notifying';
 
@@ -29,6 +29,7 @@ const ChecksProblem = () => {
 export const BackgroundChecksCard = () => {
   const {isOn, setOn, hasWriteFailed} = useBackgroundChecks();
   const {lastBackgroundRun, lastRunResult} = useStore(state => state.settings);
+  const notation = useNotation();
   const isRestricted = useRegistration(registration => registration === 'restricted');
   return (
     <Card>
@@ -37,7 +38,7 @@ export const BackgroundChecksCard = () => {
         Asks the system to refresh up to {MAX_PER_RUN} watchpoints about twice a day and check their markers. The system may delay or skip a run.
       </Text>
       <Text variant="small">
-        Last run: {lastBackgroundRun === null ? 'never' : timeText(lastBackgroundRun)}
+        Last run: {lastBackgroundRun === null ? 'never' : notation.time(lastBackgroundRun)}
         {lastRunResult && `. ${describeRunResult(lastRunResult)}`}
       </Text>
       <ChecksProblem />

@@ -1,6 +1,7 @@
 import {Icon, IconName, Row, Text} from 'components/core';
+import {changingDirection} from 'river/movement';
 import {ColorKey} from 'theme/colors';
-import {Band} from 'types/river';
+import {Band, Context} from 'types/river';
 import {BAND_NAMES} from 'wording/bands';
 
 const LOOKS: Record<Band, {icon: IconName; fill: ColorKey; ink: ColorKey}> = {
@@ -11,18 +12,27 @@ const LOOKS: Record<Band, {icon: IconName; fill: ColorKey; ink: ColorKey}> = {
   insufficient: {icon: 'help-circle-outline', fill: 'muted', ink: 'textSecondary'},
 };
 
+interface Props {
+  context: Context;
+  isStacked?: boolean;
+  isLink?: boolean;
+  testID?: string;
+}
+
 /** The label comes with the chip, so that no screen can show a band without it. */
-export const BandChip = ({band, isStacked = false}: {band: Band; isStacked?: boolean}) => {
-  const {icon, fill, ink} = LOOKS[band];
+export const BandChip = ({context, isStacked = false, isLink = false, testID}: Props) => {
+  const {icon, fill, ink} = LOOKS[context.band];
+  const name = BAND_NAMES[context.band];
+  const direction = context.band === 'changing' ? changingDirection(context) : undefined;
   return (
     <Row wrap={!isStacked} align={isStacked ? 'flex-end' : 'center'} style={{flexDirection: isStacked ? 'column-reverse' : 'row', columnGap: 6, flexShrink: 1}}>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color={isLink ? 'accentPressed' : 'textSecondary'} style={isLink && {textDecorationLine: 'underline'}}>
         Evidence prompt
       </Text>
-      <Row testID="band-chip" fill={fill} padX={10} padY={2} gap={5} style={{borderRadius: 999, flexShrink: 1}}>
-        <Icon name={icon} size={15} color={ink} />
+      <Row testID={testID} fill={fill} padX={10} padY={2} gap={5} style={{borderRadius: 999, flexShrink: 1}}>
+        <Icon name={direction ? `arrow-${direction}` : icon} label={direction} size={15} color={ink} />
         <Text variant="smallStrong" color={ink}>
-          {BAND_NAMES[band]}
+          {name}
         </Text>
       </Row>
     </Row>

@@ -1,15 +1,17 @@
 import {Column, Row, Text} from 'components/core';
 import {BandChip} from 'components/watchpoint/BandChip';
 import {useContentSize} from 'hooks/useContentSize';
+import {useNotation} from 'hooks/useNotation';
 import {WatchpointView} from 'hooks/useWatchpoint';
-import {modelDay} from 'river/days';
+import {modelDay, shiftDay} from 'river/days';
 import {isStale} from 'river/freshness';
+import {placeInSeason} from 'river/standing';
 import {colors} from 'theme/colors';
-import {describeStanding} from 'wording/bands';
-import {describeOverdue} from 'wording/cautions';
-import {dayText, flowText, timeText} from 'wording/display';
-import {FAILURE_CAUSES, NO_CACHE} from 'wording/failures';
+import {describeShare} from 'wording/bands';
+import {describeFailedRefresh, NO_CACHE} from 'wording/failures';
+import {NO_HISTORY} from 'wording/headline';
 import {describeOutlookBriefly} from 'wording/outlook';
+import {describeSeasonBriefly} from 'wording/season';
 
 // With less room than this, the chip moves under the text.
 const MIN_TEXT_WIDTH = 130;
@@ -23,11 +25,13 @@ const StaleTag = () => (
 );
 
 /** A watchpoint in a few lines, for Watchline and Compare. */
-export const WatchpointSummary = ({watchpoint, reading, lastError, now}: WatchpointView & {now: number}) => {
+export const WatchpointSummary = ({watchpoint, reading, season, lastError, now}: WatchpointView & {now: number}) => {
   const today = modelDay(now);
+  const notation = useNotation();
   const {fontScale} = useContentSize();
   const {latest = null, latestDate = null} = reading?.context ?? {};
-  const asides = reading ? [describeOutlookBriefly(reading, today), describeOverdue(reading, today)].filter(aside => aside !== null) : [NO_CACHE];
+  const place = reading && season && placeInSeason(season, reading, today);
+  const asides = reading ? [place && describeSeasonBriefly(place, reading.context.band, notation), describeOutlookBriefly(reading, today, notation)] : [NO_CACHE];
 
   return (
     <Column gap={4}>
@@ -36,29 +40,32 @@ export const WatchpointSummary = ({watchpoint, reading, lastError, now}: Watchpo
           <Text variant="heading">{watchpoint.name}</Text>
           {reading && (
             <Row wrap align="baseline" style={{columnGap: 6}}>
-              {latest !== null && <Text variant="figure">{flowText(latest)}</Text>}
+              {latest !== null && <Text variant="figure">{notation.flow(latest)}</Text>}
               <Text variant="small" color="textSecondary">
-                {latest === null ? 'No modeled history' : describeStanding(reading.context, watchpoint.marker)}
+                {latest === null ? NO_HISTORY : describeShare(reading.context, watchpoint.marker, 'median')}
               </Text>
             </Row>
           )}
         </Column>
-        {reading && <BandChip band={reading.context.band} isStacked />}
+        {reading && <BandChip testID="band-chip" context={reading.context} isStacked />}
       </Row>
-      {asides.map(aside => (
-        <Text key={aside} variant="small" color="accentPressed">
-          {aside}
-        </Text>
-      ))}
+      {asides.map(
+        aside =>
+          aside && (
+            <Text key={aside} variant="small" color="accentPressed">
+              {aside}
+            </Text>
+          ),
+      )}
       {reading && (
         <Row gap={8} wrap>
           <Text variant="caption" color="textSecondary">
-            {latestDate !== null && `Value for ${dayText(latestDate)} · `}Fetched {timeText(reading.fetchedAt)}
+            {latestDate !== null && latestDate !== shiftDay(today, -1) && `Value for ${notation.day(latestDate)} · `}Fetched {notation.recentTime(reading.fetchedAt, now)}
           </Text>
           {isStale(reading.fetchedAt, now) && <StaleTag />}
         </Row>
       )}
-      {lastError && <Text variant="captionStrong">Refresh failed. {FAILURE_CAUSES[lastError]}</Text>}
+      {lastError && <Text variant="captionStrong">{describeFailedRefresh(lastError, null, notation)}</Text>}
     </Column>
   );
 };

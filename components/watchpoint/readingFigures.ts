@@ -1,15 +1,15 @@
 import {Figure} from 'components/content/Figures';
-import {historyOf} from 'river/timeline';
-import {Reading} from 'types/river';
-import {dayText, flowText} from 'wording/display';
-import {counted} from 'wording/plural';
+import {IsoDate, Reading} from 'types/river';
+import {describeBaseline} from 'wording/bands';
+import {Notation} from 'wording/notation';
 
 export const NO_FIGURE = '—';
 
 /** The two figures that Review and the context card share. */
-export const readingFigures = ({context: {latest, latestDate, baselineMedian}, timeline}: Reading, medianLabel: string): Figure[] => [
-  {label: 'Latest', value: latest === null ? NO_FIGURE : flowText(latest), note: latestDate === null ? 'no history' : dayText(latestDate)},
-  baselineMedian === null
-    ? {label: medianLabel, value: NO_FIGURE, note: 'too few days'}
-    : {label: medianLabel, value: flowText(baselineMedian), note: `last ${counted(historyOf(timeline).length, 'day')}`},
+export const readingFigures = ({context: {latest, latestDate, baselineMedian}, timeline}: Reading, today: IsoDate, notation: Notation): Figure[] => [
+  {label: 'Latest', value: latest === null ? NO_FIGURE : notation.flow(latest), note: latestDate === null ? 'no history' : notation.day(latestDate)},
+  {
+    label: 'Recent median',
+    ...(baselineMedian === null ? {value: NO_FIGURE, note: 'too few days'} : {value: notation.fineFlow(baselineMedian), note: describeBaseline(timeline, today, notation)}),
+  },
 ];

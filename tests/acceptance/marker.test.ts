@@ -19,7 +19,7 @@ const refreshAt = async latest => {
 
 test('a new marker asks for permission at switch-on, offers background checks, and notifies once in front', async () => {
   await openEditor({});
-  expect(screen.getByText(/150% of the recent median is 150 m³\/s.*has not reached it/)).toBeOnTheScreen();
+  expect(screen.getByText(/150% of the recent median is 150 m³\/s.*has not reached 150%\. Saving starts from this value/)).toBeOnTheScreen();
   expect(screen.getByText(/The forecast is not checked/)).toBeOnTheScreen();
   await flip('Notify', true);
   expect([phone.system.prompts, isOn('Notify')]).toEqual([1, true]);
@@ -40,7 +40,7 @@ test('a marker that is already passed says so, and stays silent until flow has g
   await openEditor({});
   await type('Percent of median', ' 120% ');
   await tap(screen.getByRole('radio', {name: 'Below'}));
-  expect(screen.getByText(/is already past it/)).toBeOnTheScreen();
+  expect(screen.getByText(/is already at or past 120%/)).toBeOnTheScreen();
   await flip('Notify', true);
   await press('Save');
   expect(textOf(button('Marker'))).toBe('Marker Below 120% · notify on, but background checks are off');
@@ -54,6 +54,7 @@ test('a marker that is already passed says so, and stays silent until flow has g
 test('a marker set on a stale cache treats the next refresh as its first evaluation', async () => {
   phone.standIn.misbehave('drop', {times: 1});
   await openEditor({reading: scriptedReading(endingAt(100), START - 3 * DAY)});
+  expect(screen.getByText(/the next refresh only notes which side flow is on/)).toBeOnTheScreen();
   await flip('Notify', true);
   await press('Save');
   await refreshAt(200);

@@ -70,6 +70,28 @@ describe('Compare', () => {
   });
 });
 
+test('on Compare one spike does not flatten the others: the axis stops at 500%, and the line that leaves it is marked', async () => {
+  const readings = [scriptedReading({history: [...days(80, 1), 42, ...days(11, 1)]}, START), scriptedReading(endingAt(200), START)];
+  phone.store(readings.map((reading, index) => ({reading, compareSlot: index + 1})));
+  await phone.launch();
+  await openTab('Compare');
+  const rows = screen.getAllByTestId('compare-row');
+  expect(rows.map(textOf)).toEqual([expect.stringMatching(/ 500% .*Off the chart: peaked at 4,200% on 11 Nov\.$/), expect.stringMatching(/ 500% 24 Oct 22 Dec$/)]);
+  expect(rows.map(row => within(row).queryAllByTestId('plot-overflow', {includeHiddenElements: true}).length)).toEqual([1, 0]);
+});
+
+test('Edit name asks before it discards', async () => {
+  phone.store([{}]);
+  await phone.launch();
+  await openDetail();
+  await press('Edit name');
+  await type('Name', 'Mill weir');
+  await press('Back', 'Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mill weir');
+  await press('Back', 'Discard');
+  expect(screen.getByRole('heading', {name: 'Reach 1'})).toBeOnTheScreen();
+});
+
 test('a share sheet that fails says so', async () => {
   jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity.'));
   phone.store([{}]);
@@ -130,7 +152,7 @@ describe('Settings', () => {
   test('About gives the limitations, the credits and what is sent', async () => {
     await openSettings();
     await press('About and limitations');
-    [/not an official gauge/, /search text.*coordinates.*IP address.*90 days/, /GloFAS, Copernicus.*GeoNames.*CC BY 4\.0/].forEach(words =>
+    [/not an official gauge/, /place names that you search for.*coordinates.*IP address.*90 days/, /GloFAS, Copernicus.*GeoNames.*CC BY 4\.0/].forEach(words =>
       expect(screen.getByText(words)).toBeOnTheScreen(),
     );
   });

@@ -29,7 +29,7 @@ test('a tap selects a day, and the buttons step from it until an end', async () 
 test('a screen reader steps through the days', async () => {
   await open();
   await stepAsScreenReader('increment');
-  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Mon 23 Nov · forecast median, 100 m³/s, Middle half of runs (p25–p75): 80.0–120'});
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Mon 23 Nov · forecast median, 100 m³/s, Middle half of forecasts (p25–p75): 80.0–120'});
   await stepAsScreenReader('decrement');
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: /^Sun 22 Nov · history/});
 });
@@ -68,16 +68,16 @@ test('a cached forecast never turns into history', async () => {
 });
 
 test.each([
-  ['a dry bed, then a flood', /High relative.*dry on most recent days, now flowing/],
-  ['all zeros', /Steady.*no modeled flow/],
+  ['a dry bed, then a flood', /High relative.*flowing in a mostly dry bed.*Dry on most of the last 92 days/],
+  ['all zeros', /Steady.*no modeled flow.*Forecast to be dry/],
   ['5 days of history', /Not enough data.*needs 14 days of history, and this cell has 5 days/],
-  ['no forecast', /The forecast median is unavailable/],
-  ['a forecast that triples', /Steady.*Higher flow is forecast.*120 m³\/s on 25 Nov/],
-  ['a latest value 11 days old', /The latest value is 11 days old/],
-  ['a cache 35 days old', /The latest value is 36 days old.*This forecast ended on 17 Nov/],
-])('the card does not mislead about %s', async (name, words) => {
+  ['no forecast', /The forecast is unavailable/],
+  ['a forecast that triples', /Steady.*Forecast to rise to about 120 m³\/s on Wed 25 Nov, then fall/],
+  ['a latest value 11 days old', /The latest value is 11 days old.*On 12 Nov flow/],
+  ['a cache 35 days old', /The latest value is 36 days old.*This forecast ended on 17 Nov.*92 days to 18 Oct/],
+])('Detail does not mislead about %s', async (name, words) => {
   await open(hardRivers(START)[name]);
-  expect(textOf('context-card')).toMatch(words);
+  expect(`${textOf('headline')} ${textOf('context-card')}`).toMatch(words);
 });
 
 test('a missing range is called unavailable, and not drawn', async () => {

@@ -3,8 +3,8 @@ import {Linking, Share} from 'react-native';
 
 import {days, endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
 import {HOUR, phone, START} from 'tests/support/phone';
-import {addPlace, button, confirm, dragTo, flip, isOn, openDetail, openTab, press, refresh, review, tap, textOf, type} from 'tests/support/user';
-import {timeText} from 'wording/display';
+import {addPlace, button, confirm, dragTo, flip, isOn, openDetail, openTab, press, refresh, review, seasonText, tap, textOf, type} from 'tests/support/user';
+import {notation} from 'tests/support/words';
 
 const pointsIn = testID => screen.getByTestId(testID).props.d.match(/[ML]/g).length;
 
@@ -35,7 +35,7 @@ describe('acceptance checks', () => {
     ]);
 
     await press('Save');
-    await screen.findByTestId('context-card');
+    await seasonText();
     await press('Back');
     const row = textOf('watchpoint-row');
     await phone.launch();
@@ -72,7 +72,7 @@ describe('acceptance checks', () => {
     await openDetail();
     expect(textOf('ribbon-readout')).toBe('Sun 22 Nov · history 110 m³/s 110% of the recent median');
     await dragTo(1);
-    expect(textOf('ribbon-readout')).toBe('Tue 22 Dec · forecast median 200 m³/s Middle half of runs (p25–p75): 160–240');
+    expect(textOf('ribbon-readout')).toBe('Tue 22 Dec · forecast median 200 m³/s Middle half of forecasts (p25–p75): 160–240');
     await dragTo(0);
     expect(textOf('ribbon-readout')).toMatch(/^Sun 23 Aug · history 100 m³\/s/);
   });
@@ -85,7 +85,7 @@ describe('acceptance checks', () => {
     phone.standIn.script(sampleCell(0), endingAt(160));
     await refresh();
     expect(textOf('band-chip')).toBe('High relative');
-    expect(textOf('context-card')).toContain('Evidence prompt High relative Latest 160 m³/s 22 Nov Median 100 m³/s last 92 days Of median 160% 1 day +60% 3 days +60%');
+    expect(textOf('context-card')).toContain('Evidence prompt High relative Latest 160 m³/s 22 Nov Recent median 100 m³/s last 92 days Of median 160% 1 day +60% 3 days +60%');
   });
 
   test('7. Compare limit: with four chosen, the fifth is disabled on Detail and in the picker', async () => {
@@ -112,12 +112,12 @@ describe('acceptance checks', () => {
     phone.system.isConnected = false;
     phone.standIn.misbehave('drop');
     await refresh();
-    expect(screen.getByText(`Refresh failed. There was no connection. Last good data: ${timeText(START - 2 * HOUR)}.`)).toBeOnTheScreen();
+    expect(screen.getByText(`Refresh failed. There was no connection. Last good data: ${notation.time(START - 2 * HOUR)}.`)).toBeOnTheScreen();
     expect(textOf('context-card')).toContain('160%');
 
     await press('Share brief', 'Share');
     const brief = textOf('brief-text');
-    expect(brief).toContain('Latest value: 160 m³/s on 22 Nov 2026, 160% of median.');
+    expect(brief).toContain('160 m³/s on Sun 22 Nov 2026, 160% of its recent median.');
     expect(brief).toContain('Refresh failed.');
     expect(brief).not.toContain('gate code');
     expect(share).toHaveBeenLastCalledWith({message: brief});
@@ -170,7 +170,7 @@ describe('acceptance checks', () => {
     expect(screen.getByText('Gauge at the road bridge')).toBeOnTheScreen();
     await press('Delete');
     fireEvent.press(button('Cancel'));
-    expect(phone.system.storage.size).toBe(3);
+    expect(phone.system.storage.size).toBe(4);
 
     await confirm('Delete');
     expect(await screen.findByText('No watchpoints yet')).toBeOnTheScreen();

@@ -16,6 +16,8 @@ export class FakeSystem {
   /** Reads wait for this. */
   readGate = Promise.resolve();
 
+  uses24HourClock = true;
+
   isConnected = true;
   netInfoCalls = [];
 
@@ -63,6 +65,7 @@ export class FakeSystem {
         addEventListener: listener => (process.connectionListeners.add(listener), listener({isConnected: this.isConnected}), () => process.connectionListeners.delete(listener)),
         refresh: async () => (this.netInfoCalls.push('refresh'), {isConnected: this.isConnected}),
       },
+      'expo-localization': {getCalendars: () => [{uses24hourClock: this.uses24HourClock}]},
       'expo-notifications': {
         ...guard(this.notificationCalls()),
         AndroidImportance: IMPORTANCE,

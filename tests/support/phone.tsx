@@ -1,13 +1,17 @@
 import {act, cleanupAsync, configure, screen, render} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {AppState, Dimensions} from 'react-native';
 
 import {dependencies} from 'package.json';
 import {StandIn} from 'standIn/server';
 import {sampleStorage} from 'tests/sampleData';
 import {FakeSystem} from 'tests/support/FakeSystem';
+import {isSeasonRequest} from 'tests/support/faults';
 
 const FIND_TIMEOUT = 10_001;
 configure({asyncUtilTimeout: FIND_TIMEOUT});
+
+// The preset's own screen has text at 200%.
+Dimensions.set({window: {width: 390, height: 844, scale: 2, fontScale: 1}});
 
 export const START = Date.parse('2026-11-23T14:05:00Z');
 export const HOUR = 3_600_000;
@@ -32,6 +36,7 @@ SHARED_LIBRARIES.forEach(name => {
 });
 
 let appStateListeners;
+const realTimeout = setTimeout;
 
 // The preset makes this follow Date.now, which tests set forward and back.
 let skipped = 0;
@@ -61,8 +66,13 @@ export const phone = {
     return text && JSON.parse(text);
   },
 
+  /** Those for recent days. */
   floodRequests() {
-    return this.standIn.requests.filter(url => url.pathname === '/v1/flood');
+    return this.standIn.requests.filter(url => url.pathname === '/v1/flood' && !isSeasonRequest(url));
+  },
+
+  seasonRequests() {
+    return this.standIn.requests.filter(isSeasonRequest);
   },
 
   /** Kills any running process and starts a new one. It has no UI, and only what a test requires is loaded. */
@@ -99,8 +109,7 @@ export const phone = {
 
   /** Until the test ends, timers of a second or more run `speed` times faster, and both clocks move on by the time saved. */
   hurry(speed) {
-    const realTimeout = setTimeout;
-    jest.spyOn(global, 'setTimeout').mockImplementation((callback, delay, ...args) => {
+    global.setTimeout = (callback, delay, ...args) => {
       // The testing library's own time-out keeps its length.
       if (!(delay >= 1000) || delay === FIND_TIMEOUT) {
         return realTimeout(callback, delay, ...args);
@@ -113,7 +122,7 @@ export const phone = {
         },
         Math.min(delay, 30_000) / speed,
       );
-    });
+    };
   },
 
   /** Starts the process as the system would for a background run, and calls what the entry file defined as the task. */
@@ -150,7 +159,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanupAsync();
-  setTimeout.mockRestore?.();
+  global.setTimeout = realTimeout;
   jest.dontMock('device/notifications');
   phone.system.kill();
   await phone.standIn.stop();

@@ -80,3 +80,9 @@ export const textOf = element =>
     .replace(/\p{Co}/gu, '')
     .replace(/ +/g, ' ')
     .trim();
+
+/** Waits until past years have arrived, or failed to. */
+export const seasonText = async () => {
+  await waitFor(() => expect(textOf('season')).not.toMatch(/^Comparing/));
+  return textOf('season');
+};

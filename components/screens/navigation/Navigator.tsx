@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, useEffect, useState} from 'react';
 
 import {AboutScreen} from 'components/screens/AboutScreen';
+import {BandsScreen} from 'components/screens/BandsScreen';
 import {BriefScreen} from 'components/screens/BriefScreen';
 import {ComparePickerScreen} from 'components/screens/ComparePickerScreen';
 import {DetailScreen} from 'components/screens/DetailScreen';
@@ -53,6 +54,7 @@ export const Navigator = () => {
         <Stack.Screen name="Note" component={Note} />
         <Stack.Screen name="Brief" component={Brief} />
         <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
+        <Stack.Screen name="Bands" component={BandsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
