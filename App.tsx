@@ -4,6 +4,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {OverlayHost} from 'components/content/Overlay';
 import {CrashScreen} from 'components/screens/CrashScreen';
 import {Root} from 'components/screens/navigation/Root';
 import {queryClient} from 'network/queryClient';
@@ -14,7 +15,9 @@ export const App = () => (
       <StatusBar style="dark" />
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <QueryClientProvider client={queryClient}>
-          <Root />
+          <OverlayHost>
+            <Root />
+          </OverlayHost>
         </QueryClientProvider>
       </ErrorBoundary>
     </SafeAreaProvider>

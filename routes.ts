@@ -16,6 +16,7 @@ export type StackRoutes = {
   Review: {label: string; lat: number; lon: number};
   Detail: WatchpointParams;
   EditName: WatchpointParams;
+  ChangeRiver: WatchpointParams;
   Marker: WatchpointParams;
   Note: WatchpointParams;
   Brief: WatchpointParams;

@@ -1,69 +1,72 @@
-import {queryOptions, skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useCallback, useState} from 'react';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useCallback, useMemo, useState} from 'react';
 
-import {CellReading, fetchCells, fetchMeansAround} from 'network/flood';
-import {findMuchLarger, surveySurroundings} from 'river/nearby';
-import {noteLargerNearby} from 'store/watchpoints';
+import {useQuestion} from 'hooks/useQuestion';
+import {knownCellQuery, meansAroundQuery, nearestCellQuery} from 'network/cellQueries';
+import {isNearestCell, isSameCell} from 'river/grid';
+import {surveySurroundings} from 'river/nearby';
+import {cellOf} from 'river/watchpoint';
 import {kindOfFailure} from 'types/failure';
-import {Offer, Point} from 'types/river';
+import {Watchpoint} from 'types/records';
+import {Point, Reading} from 'types/river';
 
-const cellQuery = (purpose: 'nearest' | 'offer', point: Point | undefined) =>
-  queryOptions({
-    queryKey: [purpose, point?.lat, point?.lon],
-    // The signal cancels a request that the user has moved on from, so fast switching cannot pile them up.
-    queryFn: point ? async ({signal}): Promise<CellReading | undefined> => (await fetchCells([point], {priority: 'now', signal}))[0] : skipToken,
-  });
+export interface ChosenCell {
+  cell: Point;
+  reading: Reading;
+  /** The user has decided, or there is nothing to decide. */
+  isSettled: boolean;
+}
 
-const surroundingsQuery = (place: Point, nearest: Point | undefined) =>
-  queryOptions({
-    queryKey: ['surroundings', place.lat, place.lon, nearest],
-    // It takes no signal, so it runs on after the screen has gone.
-    queryFn: nearest ? async () => surveySurroundings(place, nearest, await fetchMeansAround(nearest)) : skipToken,
-  });
-
-/** Review's look-ups: the nearest cell, the flows around it, and the offer that the user picks instead. */
-export const useCellChoice = (place: Point) => {
+/** The nearest cell, the flows around it, and the user's choice among them. It stores nothing. With a `saved` watchpoint it starts at once, on that one's cell. */
+export const useCellChoice = (place: Point, saved?: Watchpoint) => {
   const queryClient = useQueryClient();
-  const [isRequested, setIsRequested] = useState(false);
-  const [picked, pick] = useState<Offer | null>(null);
+  const [savedCell] = useState(() => saved && cellOf(saved));
+  const [isRequested, setIsRequested] = useState(saved !== undefined);
+  // Any pick answers the question, the nearest cell included.
+  const [picked, pick] = useState(() => (savedCell && (saved?.riverCheck.state === 'settled' || !isNearestCell(place, savedCell)) ? savedCell : null));
+  const {ask, answer} = useQuestion<'larger' | 'nearest'>();
 
-  const nearest = useQuery(cellQuery('nearest', isRequested ? place : undefined));
-  const offer = useQuery(cellQuery('offer', picked?.cell));
-  const nearestCell = nearest.data?.cell;
-  const around = useQuery(surroundingsQuery(place, nearestCell));
-  const selected = picked ? offer : nearest;
+  const nearest = useQuery({...nearestCellQuery(place), enabled: isRequested});
+  const nearestCell = nearest.data?.cell ?? null;
+  const centre = nearestCell ?? (kindOfFailure(nearest.error) === 'no_river' ? place : null);
+  const around = useQuery({...meansAroundQuery(centre ?? place), enabled: centre !== null});
+  const otherCell = centre && picked && !isSameCell(picked, centre) ? picked : null;
+  const other = useQuery({...knownCellQuery(otherCell ?? place), enabled: otherCell !== null});
+  const selected = otherCell ? other : nearest;
+  const surroundings = useMemo(() => around.data && surveySurroundings(place, nearestCell, around.data, savedCell), [around.data, place, nearestCell, savedCell]);
 
-  const {refetch: refetchSelected} = selected;
+  const {refetch: refetchSelected, data: selectedReading} = selected;
   const fetchCell = useCallback(() => (isRequested ? void refetchSelected() : setIsRequested(true)), [isRequested, refetchSelected]);
-
-  const {refetch: refetchAround, isFetching: isLookingAround} = around;
+  const {refetch: refetchAround} = around;
   const retryLookAround = useCallback(() => void refetchAround(), [refetchAround]);
 
-  /** Call as Save starts. The look-around may still be under way, and what it finds is then added to the saved watchpoint. */
-  const finishLookAround = useCallback(
-    async (id: string) => {
-      const largerNearby = isLookingAround ? findMuchLarger(await queryClient.fetchQuery(surroundingsQuery(place, nearestCell)), null) : null;
-      if (largerNearby) {
-        await noteLargerNearby(id, largerNearby);
-      }
-    },
-    [isLookingAround, queryClient, place, nearestCell],
-  );
+  /** What Save should store, after asking if it must. Null if the user backs out, or the larger river cannot be fetched. */
+  const conclude = useCallback(async (): Promise<ChosenCell | null> => {
+    const larger = picked ? null : surroundings?.muchLarger;
+    const wanted = larger ? await ask() : 'nearest';
+    if (larger && wanted) {
+      pick(wanted === 'larger' ? larger.cell : nearestCell);
+    }
+    const result = larger && wanted === 'larger' ? await queryClient.fetchQuery(knownCellQuery(larger.cell)).catch(() => null) : wanted && selectedReading;
+    return result?.reading ? {cell: result.cell, reading: result.reading, isSettled: picked !== null || surroundings !== undefined} : null;
+  }, [picked, surroundings, ask, nearestCell, queryClient, selectedReading]);
 
   return {
+    place,
+    savedCell,
+    nearest: nearest.data,
+    otherCell,
+    pick,
+    selected: selectedReading,
     fetchCell,
     isFetching: selected.isFetching,
     failure: selected.error && !selected.isFetching ? kindOfFailure(selected.error) : null,
-    selected: selected.data,
-    nearest: nearest.data,
-    picked,
-    pick,
-    surroundings: around.data,
-    largerNearby: around.data && selected.data?.reading ? findMuchLarger(around.data, picked) : null,
-    isLookingAround,
-    hasLookAroundFailed: around.isError && !isLookingAround,
+    surroundings,
+    isLookingAround: around.isFetching,
+    hasLookAroundFailed: around.isError && !around.isFetching,
     retryLookAround,
-    finishLookAround,
+    conclude,
+    answer,
   };
 };
 

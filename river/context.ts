@@ -1,4 +1,4 @@
-import {ascending, quantileSorted} from 'd3-array';
+import {ascending, mean, quantileSorted} from 'd3-array';
 
 import {shiftDay} from 'river/days';
 import {BAND_THRESHOLDS, FLOWING_FROM, MIN_BASELINE_DAYS, reaches} from 'river/thresholds';
@@ -16,6 +16,10 @@ export const isHighRelative = (flow: number, median: number): boolean => {
 export const flowDaysBefore = (timeline: Timeline, date: IsoDate, days: number): number | null => dayOn(timeline, shiftDay(date, -days))?.discharge ?? null;
 
 export const knownHistory = (timeline: Timeline): DayFlow[] => historyOf(timeline).flatMap(({date, discharge}) => (discharge === null ? [] : [{date, flow: discharge}]));
+
+export const medianFlow = (flows: number[]): number => quantileSorted([...flows].sort(ascending), 0.5) ?? 0;
+
+export const meanFlow = (timeline: Timeline): number | null => mean(knownHistory(timeline), day => day.flow) ?? null;
 
 const percentChange = (from: number | null, to: number): number | null => (from ? ((to - from) / from) * 100 : null);
 
@@ -38,7 +42,7 @@ export const deriveContext = (timeline: Timeline): Context => {
   if (!last) {
     return {latest: null, latestDate: null, baselineMedian: null, pctOfMedian: null, change1d: null, change3d: null, band: 'insufficient'};
   }
-  const baselineMedian = known.length < MIN_BASELINE_DAYS ? null : (quantileSorted(known.map(day => day.flow).sort(ascending), 0.5) ?? null);
+  const baselineMedian = known.length < MIN_BASELINE_DAYS ? null : medianFlow(known.map(day => day.flow));
   const change1d = percentChange(flowDaysBefore(timeline, last.date, 1), last.flow);
   const change3d = percentChange(flowDaysBefore(timeline, last.date, 3), last.flow);
   return {

@@ -15,6 +15,12 @@ export const tidyCell = ({lat, lon}: Point): Point => ({lat: roundTo(lat, 3), lo
 
 export const isSameCell = (a: Point, b: Point): boolean => a.lat === b.lat && a.lon === b.lon;
 
+/** Whether the place lies in the cell's square, give or take the rounding of its label. */
+export const isNearestCell = (place: Point, cell: Point): boolean => {
+  const east = Math.abs(place.lon - cell.lon);
+  return Math.max(Math.abs(place.lat - cell.lat), Math.min(east, 360 - east)) <= GRID_STEP / 2 + 0.001;
+};
+
 export const distanceKm = (from: Point, to: Point): number => distance([from.lon, from.lat], [to.lon, to.lat]);
 
 export const isFarCell = (km: number): boolean => !reaches(FAR_CELL_KM, km);

@@ -11,7 +11,7 @@ export const locateCell = (place: Point, cell: Point): CellLocation => ({cellLat
 
 export const placeOf = ({placeLat, placeLon}: Watchpoint): Point => ({lat: placeLat, lon: placeLon});
 
-/** What a good reply from the same river does to a watchpoint. It takes over the provider's label for the cell, and the marker carries on. */
+/** What a good reply does to a watchpoint. It takes over the provider's label for the cell, and the marker carries on. */
 export const afterReply = (watchpoint: Watchpoint, cell: Point, reading: Reading): Watchpoint => {
   const marker = watchpoint.marker && advanceMarker(watchpoint.marker, reading);
   const labelled = isSameCell(cell, cellOf(watchpoint)) ? watchpoint : {...watchpoint, ...locateCell(placeOf(watchpoint), cell)};

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {isNearestCell} from 'river/grid';
 import {failureKindSchema, isCellFailure} from 'types/failure';
 
 export type StoredKind = 'watchpoint' | 'series' | 'season' | 'note' | 'settings';
@@ -11,7 +12,19 @@ const fields = <Shape extends z.ZodRawShape>(shape: Shape) => z.object(shape).pa
 
 const pendingFrom1 = fields({latest: z.number(), latestDate: z.string()}).transform(old => ({...old, flow: old.latest, date: old.latestDate, backBy: null}));
 
-const watchpointFrom1 = fields({marker: fields({pending: pendingFrom1.nullable()}).nullable()}).transform(old => ({...old, cellVersion: 0}));
+const watchpointFrom1 = fields({
+  placeLat: z.number(),
+  placeLon: z.number(),
+  cellLat: z.number(),
+  cellLon: z.number(),
+  largerNearby: fields({}).nullable(),
+  marker: fields({pending: pendingFrom1.nullable()}).nullable(),
+}).transform(old => {
+  // Any cell but the nearest was picked from the offers, which answers the question.
+  const wasPicked = !isNearestCell({lat: old.placeLat, lon: old.placeLon}, {lat: old.cellLat, lon: old.cellLon});
+  const riverCheck = wasPicked ? {state: 'settled'} : old.largerNearby ? {...old.largerNearby, state: 'larger_nearby', cell: null} : {state: 'unchecked'};
+  return {...old, cellVersion: 0, riverCheck};
+});
 
 const seriesFrom1 = fields({attemptedAt: z.number(), lastError: failureKindSchema.nullable()}).transform(old => ({
   ...old,

@@ -1,9 +1,11 @@
 import {isSameCell} from 'river/grid';
 import {Stop} from 'river/refreshRun';
+import {findFlowChange} from 'river/riverCheck';
 import {afterReply, cellOf} from 'river/watchpoint';
-import {failedSeries, freshSeries} from 'store/series';
+import {failedSeries, freshSeries, unpackReading} from 'store/series';
 import {StoredData} from 'store/state';
 import {inWriteQueue} from 'store/storage';
+import {switchRiver} from 'store/watchpoints';
 import {Entry, put, putWatchpoints, show, write} from 'store/writes';
 import {FailureKind} from 'types/failure';
 import {Watchpoint} from 'types/records';
@@ -36,7 +38,19 @@ export const storeFailure = (stops: Stop[], kind: FailureKind, failedAloneAt?: n
 
 export const storeArrivals = (arrivals: Arrival[]): Promise<void> =>
   inWriteQueue(async data => {
-    const updates = arrivals.flatMap(({stop, cell, reading}) => stillAt(stop, data).map(before => ({before, after: afterReply(before, cell, reading), reading})));
+    const updates: {before: Watchpoint; after: Watchpoint; reading: Reading}[] = [];
+    for (const {stop, cell, reading} of arrivals) {
+      for (const before of stillAt(stop, data)) {
+        const cached = unpackReading(data.series.get(before.id)?.cache);
+        const flowChange = cached && findFlowChange(cached.timeline, reading.timeline);
+        const after = afterReply(before, cell, reading);
+        if (flowChange) {
+          await switchRiver({...after, riverCheck: flowChange}, reading);
+        } else {
+          updates.push({before, after, reading});
+        }
+      }
+    }
     // Markers go first: a kill in between then costs one fetch, and never a crossing.
     await putWatchpoints(updates.filter(({before, after}) => after !== before).map(({after}) => after));
     await put(

@@ -52,8 +52,9 @@ export const ensureSeason = async (id: string): Promise<void> => {
   if (!watchpoint || currentSeasonOf(watchpoint) || isBusyOrResting(useAttempts.getState()[recordKey('season', watchpoint)])) {
     return;
   }
+  // Once a cell's values have changed, another watchpoint's season may be of the old ones.
   const shared = listWatchpoints(state)
-    .filter(other => isSameCell(cellOf(other), cellOf(watchpoint)))
+    .filter(other => watchpoint.riverCheck.state !== 'flow_changed' && isSameCell(cellOf(other), cellOf(watchpoint)))
     .map(currentSeasonOf)
     .find(Boolean);
   await (shared ? obtain(watchpoint, Promise.resolve(shared)) : refetchSeason(watchpoint));

@@ -31,6 +31,7 @@ test('data stored in format 1 opens whole', async () => {
   expect(textOf(button('Marker'))).toBe('Marker Above 150% · notify on');
   expect(button('Remove from compare')).toBeEnabled();
   expect(textOf('context-card')).toMatch(/different river.*cell 55\.025, 60\.025 · 7\.2 km from Sample town 1/);
+  expect(textOf('river-question')).toContain('about 11,640 m³/s');
   expect(textOf('headline')).toContain('Forecast to rise to about 180 m³/s on Tue 24 Nov');
   expect(screen.getByTestId('plot-history').props.d.match(/[ML]/g)).toHaveLength(91);
   await press('Note');
@@ -246,7 +247,7 @@ describe('killed after any single write', () => {
   };
 
   test.each([
-    ['a save', () => phone.module('store/watchpoints').addWatchpoint({id: 'w3', name: 'Bonn', place, cell: place, reading, largerNearby: null})],
+    ['a save', () => phone.module('store/watchpoints').addWatchpoint({id: 'w3', name: 'Bonn', place, cell: place, reading, isSettled: true})],
     ['a rename', () => phone.module('store/watchpoints').renameWatchpoint('w1', 'Mill weir')],
     ['a marker edit', () => phone.module('store/watchpoints').setMarker('w1', {pct: 200, direction: 'above', notify: false})],
     ['a note', () => phone.module('store/notes').saveNote('w1', 'New code', 'Gate code')],

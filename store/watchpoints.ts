@@ -10,7 +10,7 @@ import {listWatchpoints, StoredData, useStore} from 'store/state';
 import {inWriteQueue, sweep} from 'store/storage';
 import {Entry, putWatchpoints, show, without, write} from 'store/writes';
 import {MarkerRule, Watchpoint} from 'types/records';
-import {NearbyFlow, Place, Point, Reading} from 'types/river';
+import {Place, Point, Reading} from 'types/river';
 
 /** The series is written first, under a key that only the new record names. A kill in between leaves things as they were. */
 const putWithSeries = async (watchpoint: Watchpoint, reading: Reading): Promise<void> => {
@@ -37,15 +37,19 @@ export interface NewWatchpoint {
   place: Omit<Place, 'id'>;
   cell: Point;
   reading: Reading;
-  largerNearby: NearbyFlow | null;
+  /** Whether the river is known to be the one that the user means. */
+  isSettled: boolean;
 }
 
 /** Saving the same id again does nothing, so a double tap saves once. */
-export const addWatchpoint = ({id, name, place, cell, reading, largerNearby}: NewWatchpoint): Promise<void> =>
+export const addWatchpoint = ({id, name, place, cell, reading, isSettled}: NewWatchpoint): Promise<void> =>
   inWriteQueue(async data => {
     if (!data.watchpoints.has(id)) {
       const location = {placeLabel: place.label, placeLat: place.lat, placeLon: place.lon, ...locateCell(place, cell)};
-      await putWithSeries({id, name, ...location, cellVersion: 0, largerNearby, createdAt: nextCreatedAt(data), compareSlot: null, marker: null}, reading);
+      await putWithSeries(
+        {id, name, ...location, cellVersion: 0, riverCheck: {state: isSettled ? 'settled' : 'unchecked'}, createdAt: nextCreatedAt(data), compareSlot: null, marker: null},
+        reading,
+      );
     }
   });
 
@@ -60,8 +64,6 @@ export const editWatchpoint = (id: string, change: (watchpoint: Watchpoint, data
   });
 
 export const renameWatchpoint = (id: string, name: string): Promise<void> => editWatchpoint(id, () => ({name}));
-
-export const noteLargerNearby = (id: string, largerNearby: NearbyFlow): Promise<void> => editWatchpoint(id, () => ({largerNearby}));
 
 export const setCompared = (id: string, isCompared: boolean): Promise<void> =>
   editWatchpoint(id, ({compareSlot}, data) => ({compareSlot: isCompared ? (compareSlot ?? lowestFreeSlot(listWatchpoints(data))) : null}));

@@ -7,6 +7,7 @@ import {deriveContext} from 'river/context';
 import {daysBetween, shiftDay} from 'river/days';
 import {highestComing} from 'river/outlook';
 import {suggestName} from 'river/places';
+import {findFlowChange} from 'river/riverCheck';
 import {usualOn, PAST_DAY_COUNT} from 'river/season';
 import {standingOf} from 'river/standing';
 import {dayOn, timelineFromColumns} from 'river/timeline';
@@ -54,7 +55,7 @@ const searchRecorded = async name => {
     serve('flood/kemaman-coast-92past-30fc-all-null.json');
     await press('Fetch river cell');
     const [river] = await screen.findAllByTestId('nearby-flow');
-    expect(textOf('cell-card')).toContain('4.225, 103.425 From the place 1.6 km No modeled river here');
+    expect(textOf('cell-card')).toMatch(/No modeled river here.*4\.225, 103\.425 · 1\.6 km/);
     serve('flood/kemaman-92past-30fc-stats.json');
     await tap(river);
     await press('Save');
@@ -66,6 +67,15 @@ const searchRecorded = async name => {
     );
     await dragTo(1);
     expect(textOf('ribbon-readout')).toMatch(/157 m³\/s.*102–227/);
+  });
+
+  test('the two Kemaman recordings, two days and a revision apart, are the same river, and its neighbour is not', async () => {
+    const [earlier, later, neighbour] = [
+      await fetchRecorded('kemaman-31past-30fc-two-days-earlier.json'),
+      await fetchRecorded('kemaman-92past-30fc-stats.json'),
+      await fetchRecorded('kemaman-offchannel-61past-7fc.excerpt.json'),
+    ].map(([{reading}]) => reading.timeline);
+    expect([findFlowChange(earlier, later), findFlowChange(later, neighbour)?.state]).toEqual([null, 'flow_changed']);
   });
 
   test('the 320 windows of a stream that dries fall into their known bands', () => {

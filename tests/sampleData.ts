@@ -84,7 +84,7 @@ export const sampleWatchpoint = (index: number, changes: Partial<Watchpoint> = {
     cellLon: lon,
     cellDistanceKm: 1.11,
     cellVersion: 0,
-    largerNearby: null,
+    riverCheck: {state: 'settled'},
     createdAt: index,
     compareSlot: null,
     marker: null,

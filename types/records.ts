@@ -29,6 +29,18 @@ const markerSchema = markerRuleSchema.extend({
 });
 export type Marker = z.infer<typeof markerSchema>;
 
+const riverQuestionSchema = z.discriminatedUnion('state', [
+  // Format 1 did not keep the larger river's cell.
+  nearbyFlowSchema.extend({state: z.literal('larger_nearby'), cell: z.object({lat: latitudeSchema, lon: longitudeSchema}).nullable()}),
+  /** The medians of the same days in two replies. */
+  z.object({state: z.literal('flow_changed'), before: flowSchema, after: flowSchema}),
+]);
+export type RiverQuestion = z.infer<typeof riverQuestionSchema>;
+
+/** Whether the cell is the river that the user means. `unchecked`: the flows around it are not known yet. */
+const riverCheckSchema = z.union([z.object({state: z.enum(['unchecked', 'settled'])}), riverQuestionSchema]);
+export type RiverCheck = z.infer<typeof riverCheckSchema>;
+
 export const watchpointSchema = z.object({
   id: z.string().min(1),
   name: z.string().min(1),
@@ -40,7 +52,7 @@ export const watchpointSchema = z.object({
   cellDistanceKm: z.number().min(0).finite(),
   /** Rises when the river changes. It is part of the keys of the series and season, so one write switches all three. */
   cellVersion: z.number().int().min(0),
-  largerNearby: nearbyFlowSchema.nullable(),
+  riverCheck: riverCheckSchema,
   createdAt: instantSchema,
   compareSlot: z.number().int().min(1).max(COMPARE_SLOTS.length).nullable(),
   marker: markerSchema.nullable(),

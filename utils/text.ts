@@ -7,6 +7,8 @@ const INVISIBLE = /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u061c\u200b\u200e\u20
 const MAX_UNITS_PER_CHARACTER = 16;
 // Shaping and normalizing take time with the square of such a run. No writing needs over 30, and joiners do not end one.
 const PILED_MARKS = /[\p{M}\p{Cf}\p{Grapheme_Extend}\p{Emoji_Modifier}]{31}/u;
+// More than fits on one line of a tablet.
+const PREVIEW_SIZE = 300;
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 export const hasPiledMarks = (text: string): boolean => PILED_MARKS.test(text.replace(INVISIBLE, ''));
@@ -29,3 +31,6 @@ export const countCharacters = (text: string): number => countGraphemes(text);
 export const fitsIn = (text: string, limit: number): boolean => text.length <= limit || (text.length <= limit * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= limit);
 
 export const firstCharacters = (text: string, limit: number): string => Array.from(splitGraphemes(text)).slice(0, limit).join('');
+
+/** The start of a text as one line, cheap to draw whatever the text holds. */
+export const previewOf = (text: string): string => tidyLine(text.trimStart().slice(0, PREVIEW_SIZE));

@@ -1,5 +1,7 @@
 import {findCautions} from 'river/cautions';
+import {meanFlow} from 'river/context';
 import {FORECAST_DAYS, modelDay, shiftDay} from 'river/days';
+import {openQuestion} from 'river/riverCheck';
 import {dayOn} from 'river/timeline';
 import {cellOf} from 'river/watchpoint';
 import {FailureKind} from 'types/failure';
@@ -12,6 +14,7 @@ import {describeFailedRefresh, describeStaleness} from 'wording/failures';
 import {NO_HISTORY, writeHeadline} from 'wording/headline';
 import {LIMITATIONS, NOT_A_WARNING, OPEN_METEO_URL, SAMPLE_DATA} from 'wording/limitations';
 import {Notation, notationFor, Preferences} from 'wording/notation';
+import {CHECK_THE_RIVER, describeQuestion} from 'wording/rivers';
 import {explainNoStanding, USUAL_MEANS} from 'wording/season';
 
 const CHECKPOINT_DAYS = [7, FORECAST_DAYS];
@@ -41,7 +44,9 @@ export const writeBrief = ({watchpoint, reading, season, lastError, now, isSampl
   const today = modelDay(now);
   const {timeline, context, fetchedAt} = reading;
   const {latest, season: standing, forecast} = writeHeadline({reading, season, marker: watchpoint.marker, today}, notation);
+  const question = openQuestion(watchpoint.riverCheck);
   const cautions = [
+    question && `${CHECK_THE_RIVER}. ${describeQuestion(question, meanFlow(timeline), notation)}`,
     lastError && describeFailedRefresh(lastError, fetchedAt, notation),
     describeStaleness(fetchedAt, now, notation),
     ...findCautions(watchpoint.cellDistanceKm, reading, today).map(caution => describeCaution(caution, notation)),

@@ -5,11 +5,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from 'components/content/IconButton';
 import {ListFrame} from 'components/content/ListFrame';
-import {Column, Row, Text} from 'components/core';
+import {Column, Divider, Row, Text} from 'components/core';
 import {useContentSize} from 'hooks/useContentSize';
 import {IS_SAMPLE} from 'network/hosts';
 import {colors} from 'theme/colors';
-import {CARD_GAP, MAX_CONTENT_WIDTH, TOUCH_TARGET} from 'theme/layout';
+import {CARD_GAP, CARD_PADDING, MAX_CONTENT_WIDTH, TOUCH_TARGET} from 'theme/layout';
 import {SAMPLE_DATA} from 'wording/limitations';
 
 interface Props {
@@ -18,6 +18,8 @@ interface Props {
   isTab?: boolean;
   left?: ReactNode;
   right?: ReactNode;
+  /** Stays in view under whatever scrolls. */
+  footer?: ReactNode;
   /** The child is a list that scrolls by itself. */
   isList?: boolean;
 }
@@ -38,10 +40,10 @@ const BackButton = () => {
 };
 
 /** The header is drawn here, inside the keyboard-avoiding view, so that no platform needs an offset for it. */
-export const Screen = ({title, isTab = false, left = isTab ? null : <BackButton />, right, isList = false, children}: PropsWithChildren<Props>) => {
+export const Screen = ({title, isTab = false, left = isTab ? null : <BackButton />, right, footer, isList = false, children}: PropsWithChildren<Props>) => {
   const insets = useSafeAreaInsets();
   const {hasLargeText} = useContentSize();
-  const paddingBottom = isTab ? 0 : insets.bottom;
+  const paddingBottom = isTab || footer ? 0 : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Column fill="card" style={{paddingTop: insets.top}}>
@@ -68,6 +70,14 @@ export const Screen = ({title, isTab = false, left = isTab ? null : <BackButton 
         <ScrollView keyboardShouldPersistTaps="handled" directionalLockEnabled contentContainerStyle={[styles.column, styles.cards, {paddingBottom}]}>
           {children}
         </ScrollView>
+      )}
+      {footer && (
+        <Column fill="card" style={{paddingBottom: insets.bottom}}>
+          <Divider />
+          <Column padX={CARD_PADDING} padY={12} gap={10} style={styles.column}>
+            {footer}
+          </Column>
+        </Column>
       )}
     </KeyboardAvoidingView>
   );

@@ -15,7 +15,7 @@ import {deleteWatchpoint} from 'store/deletion';
 import {refreshOne} from 'store/refresh';
 import {useStore} from 'store/state';
 import {setCompared} from 'store/watchpoints';
-import {tidyLine} from 'utils/text';
+import {previewOf} from 'utils/text';
 import {WAITING_FOR_QUOTA, WRITE_FAILED} from 'wording/failures';
 import {summariseMarker} from 'wording/marker';
 
@@ -51,7 +51,7 @@ const CompareRow = ({id, isCompared}: {id: string; isCompared: boolean}) => {
 };
 
 const NoteRow = ({id}: {id: string}) => {
-  const preview = useStore(({notes, damaged}) => tidyLine(notes.get(id)?.text ?? '') || (damaged.some(record => record.id === id) ? 'Could not be read' : 'None'));
+  const preview = useStore(({notes, damaged}) => previewOf(notes.get(id)?.text ?? '') || (damaged.some(record => record.id === id) ? 'Could not be read' : 'None'));
   return <ActionRow label="Note" value={preview} isPreview onPress={useOpen('Note', id)} />;
 };
 
@@ -60,7 +60,7 @@ const MarkerRow = ({watchpoint: {id, marker}}: Pick<WatchpointView, 'watchpoint'
 );
 
 export const DetailActions = (view: WatchpointView) => {
-  const {id, name, compareSlot} = view.watchpoint;
+  const {id, name, compareSlot, riverCheck} = view.watchpoint;
   const remove = useCallback(() => deleteWatchpoint(id), [id]);
   return (
     <>
@@ -73,6 +73,7 @@ export const DetailActions = (view: WatchpointView) => {
         <RefreshRow {...view} />
         <ActionRow label="Share brief" onPress={useOpen('Brief', id)} disabled={!view.reading} />
         <ActionRow label="Edit name" onPress={useOpen('EditName', id)} />
+        <ActionRow label="Change river" value={riverCheck.state === 'unchecked' ? 'Rivers nearby not checked yet' : undefined} onPress={useOpen('ChangeRiver', id)} />
         <DeleteRow
           label="Delete"
           question={`Delete “${name}”?`}

@@ -8,53 +8,76 @@ import {readingFigures} from 'components/watchpoint/readingFigures';
 import {CellChoice} from 'hooks/useCellChoice';
 import {useNotation} from 'hooks/useNotation';
 import {useNow} from 'hooks/useNow';
+import {useOpen} from 'hooks/useOpen';
+import {CellReading} from 'network/flood';
+import {useIsPaused} from 'network/gate';
 import {findCautions} from 'river/cautions';
 import {modelDay} from 'river/days';
-import {distanceKm} from 'river/grid';
-import {Point} from 'types/river';
+import {distanceKm, isSameCell} from 'river/grid';
+import {cellOf} from 'river/watchpoint';
+import {listWatchpoints, useStore} from 'store/state';
+import {Watchpoint} from 'types/records';
 import {describeCaution} from 'wording/cautions';
 import {cellCoordinates, distanceText} from 'wording/display';
-import {NO_RIVER, retryMessage} from 'wording/failures';
+import {NO_RIVER, retryMessage, WAITING_FOR_QUOTA} from 'wording/failures';
 
-const NoRiver = ({hasOffers}: {hasOffers: boolean}) => (
+interface Props {
+  id: string;
+  choice: CellChoice;
+}
+
+const NoRiver = ({choice}: Pick<Props, 'choice'>) => (
   <>
     <Notice isAlert text={NO_RIVER} />
     <Text variant="small" color="textSecondary">
-      {hasOffers ? 'Pick one of the flows nearby, or search for another place.' : 'The model has no values for the sea or the coast. Try a town further up the river.'}
+      {choice.surroundings?.offers.length
+        ? 'Pick another flow above, or search for another place.'
+        : 'The model has no values for the sea or the coast. Try a place further up the river.'}
     </Text>
   </>
 );
 
-/** The selected cell on Review: where it is, what flows in it, and any cautions. */
-export const CellCard = ({place, choice}: {place: Point; choice: CellChoice}) => {
-  const {selected, failure, isFetching, picked, surroundings} = choice;
+const TwinNotice = ({twin}: {twin: Watchpoint}) => (
+  <Notice icon="copy-outline" text={`You already watch this cell as “${twin.name}”.`} actionLabel="Open it" onAction={useOpen('Detail', twin.id)} />
+);
+
+const SelectedCell = ({id, choice, cell, reading}: Props & CellReading) => {
   const notation = useNotation();
   const today = modelDay(useNow());
-  const noRiver = <NoRiver hasOffers={Boolean(surroundings?.offers.length)} />;
-
-  if (selected) {
-    const {cell, reading} = selected;
-    const cellDistanceKm = distanceKm(place, cell);
-    const location = [
-      {label: 'Cell', value: cellCoordinates(cell)},
-      {label: 'From the place', value: distanceText(cellDistanceKm)},
-    ];
-    return (
-      <Card testID="cell-card" title="River cell">
-        <Figures columns={2} figures={reading ? [...location, ...readingFigures(reading, today, notation)] : location} />
-        {!reading && noRiver}
-        {findCautions(cellDistanceKm, reading, today).map(caution => (
-          <Notice key={caution.kind} text={describeCaution(caution, notation)} />
-        ))}
-      </Card>
-    );
-  }
-
+  const twin = useStore(state => listWatchpoints(state).find(other => other.id !== id && isSameCell(cellOf(other), cell)));
+  const km = distanceKm(choice.place, cell);
   return (
-    <Card testID="cell-card" title="River cell">
-      {failure === 'no_river' ? noRiver : failure && <Notice isAlert text={retryMessage(failure)} />}
-      {!failure && !picked && <Text variant="small">The model divides the world into 5 km squares. Fetch the one nearest this place to see its flow before you save.</Text>}
-      {picked && isFetching ? <Waiting text="Fetching that cell…" /> : <Button label="Fetch river cell" onPress={choice.fetchCell} busy={isFetching} />}
-    </Card>
+    <>
+      {reading ? <Figures columns={2} figures={readingFigures(reading, today, notation)} /> : <NoRiver choice={choice} />}
+      <Text variant="small" color="textSecondary">
+        Cell <Text variant="smallStrong">{cellCoordinates(cell)}</Text> · <Text variant="smallStrong">{distanceText(km)}</Text> from the place
+      </Text>
+      {findCautions(km, reading, today).map(caution => (
+        <Notice key={caution.kind} text={describeCaution(caution, notation)} />
+      ))}
+      {twin && <TwinNotice twin={twin} />}
+    </>
   );
 };
+
+const NotFetched = ({choice}: Pick<Props, 'choice'>) => {
+  const {failure, isFetching, otherCell, savedCell, fetchCell} = choice;
+  const isPaused = useIsPaused() && isFetching;
+  if (isPaused || (isFetching && (otherCell ?? savedCell))) {
+    return <Waiting text={isPaused ? WAITING_FOR_QUOTA : 'Fetching the cell…'} />;
+  }
+  return (
+    <>
+      {failure === 'no_river' ? <NoRiver choice={choice} /> : failure && <Notice isAlert text={retryMessage(failure)} />}
+      {!failure && <Text variant="small">The model divides the world into 5 km squares. Fetch the one nearest this place to see its flow before you save.</Text>}
+      <Button label="Fetch river cell" onPress={fetchCell} busy={isFetching} />
+    </>
+  );
+};
+
+/** The selected cell: what flows in it, where it is, and any cautions. */
+export const CellCard = ({id, choice}: Props) => (
+  <Card testID="cell-card" title="River cell">
+    {choice.selected ? <SelectedCell id={id} choice={choice} {...choice.selected} /> : <NotFetched choice={choice} />}
+  </Card>
+);

@@ -7,34 +7,33 @@ import {Notice} from 'components/content/Notice';
 import {Waiting} from 'components/content/Waiting';
 import {Column, Text} from 'components/core';
 import {CellChoice} from 'hooks/useCellChoice';
-import {distanceKm} from 'river/grid';
-import {Offer, Point} from 'types/river';
+import {useNotation} from 'hooks/useNotation';
+import {distanceKm, isSameCell} from 'river/grid';
+import {MAX_OFFER_KM} from 'river/nearby';
+import {CellMean} from 'types/river';
 import {distanceText} from 'wording/display';
-import {NO_RIVER} from 'wording/failures';
+import {describeMean, nameSize, WHICH_RIVER} from 'wording/rivers';
 
-const TITLE = 'Modeled flows nearby';
-
-const averageText = (meanFlow: number) => `About ${meanFlow.toFixed(2)} m³/s on average`;
-
-const OfferRow = ({offer, choice: {picked, pick}}: {offer: Offer; choice: CellChoice}) => {
-  const choose = useCallback(() => pick(offer), [pick, offer]);
+const FlowRow = ({cell, meanFlow, isNearest = false, choice: {place, savedCell, otherCell, pick}}: CellMean & {isNearest?: boolean; choice: CellChoice}) => {
+  const notation = useNotation();
+  const choose = useCallback(() => pick(cell), [pick, cell]);
+  const title = [meanFlow === null ? 'No modeled flow' : nameSize(meanFlow), isNearest && 'nearest', savedCell && isSameCell(cell, savedCell) && 'current'];
+  const subtitle = [meanFlow !== null && describeMean(meanFlow, notation), distanceText(distanceKm(place, cell))];
   return (
     <ChoiceRow
-      testID="nearby-flow"
+      testID={isNearest ? undefined : 'nearby-flow'}
       role="radio"
-      title={averageText(offer.meanFlow)}
-      subtitle={`${distanceText(offer.distanceKm)} away`}
-      isChosen={picked === offer}
+      title={title.filter(Boolean).join(' · ')}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
+      isChosen={otherCell ? isSameCell(cell, otherCell) : isNearest}
       onPress={choose}
     />
   );
 };
 
 /** The app never switches cell by itself: the largest flow is the wrong one for someone on a tributary. */
-export const NearbyFlows = ({place, choice}: {place: Point; choice: CellChoice}) => {
-  const {nearest, surroundings, picked, pick} = choice;
-  const chooseNearest = useCallback(() => pick(null), [pick]);
-
+export const NearbyFlows = ({choice}: {choice: CellChoice}) => {
+  const {nearest, surroundings, savedCell} = choice;
   if (choice.isLookingAround) {
     return (
       <Card>
@@ -49,22 +48,27 @@ export const NearbyFlows = ({place, choice}: {place: Point; choice: CellChoice})
       </Card>
     );
   }
-  if (!nearest || !surroundings?.offers.length) {
-    return null;
+  if (!surroundings?.offers.length) {
+    return (
+      surroundings &&
+      savedCell && (
+        <Card>
+          <Text variant="small">No river of a clearly different size is modeled within {MAX_OFFER_KM} km.</Text>
+        </Card>
+      )
+    );
   }
-
-  const nearestFlow = !nearest.reading ? NO_RIVER : surroundings.nearestMean === null ? 'No recent values' : averageText(surroundings.nearestMean);
   return (
     <Column>
-      <Card title={TITLE} ruled={false}>
-        <Text variant="small" color="textSecondary" style={{marginBottom: -10}}>
-          The model uses 5 km squares, so the nearest one can miss your river. Pick the size that fits it.
+      <Card title={WHICH_RIVER} ruled={false}>
+        <Text variant="small" color="textSecondary" style={{marginTop: -6, marginBottom: -12}}>
+          The model uses 5 km squares, and the nearest one can miss your river.
         </Text>
       </Card>
-      <RowGroup role="radiogroup" label={TITLE}>
-        <ChoiceRow role="radio" title="Nearest cell" subtitle={`${nearestFlow} · ${distanceText(distanceKm(place, nearest.cell))}`} isChosen={!picked} onPress={chooseNearest} />
-        {surroundings.offers.map(offer => (
-          <OfferRow key={offer.meanFlow} offer={offer} choice={choice} />
+      <RowGroup role="radiogroup" label={WHICH_RIVER}>
+        {nearest && <FlowRow cell={nearest.cell} meanFlow={surroundings.nearestMean} isNearest choice={choice} />}
+        {surroundings.offers.map(({cell, meanFlow}) => (
+          <FlowRow key={`${cell.lat},${cell.lon}`} cell={cell} meanFlow={meanFlow} choice={choice} />
         ))}
       </RowGroup>
     </Column>

@@ -3,7 +3,6 @@ import {useMutation} from '@tanstack/react-query';
 import {useCallback} from 'react';
 
 import {Button} from 'components/content/Button';
-import {Card} from 'components/content/Card';
 import {ChoiceRow} from 'components/content/ChoiceRow';
 import {Notice} from 'components/content/Notice';
 import {Screen} from 'components/content/Screen';
@@ -47,18 +46,21 @@ export const ComparePickerScreen = ({navigation}: ScreenProps<'ComparePicker'>) 
   const renderRow = useCallback(({item}: {item: string}) => <PickerRow id={item} isFull={isFull} onChange={mutate} />, [isFull, mutate]);
   const close = useCallback(() => navigation.goBack(), [navigation]);
 
+  const footer = (
+    <>
+      {isError && <Notice isAlert text={WRITE_FAILED} />}
+      <Text accessibilityLiveRegion="polite" variant="small" color="textSecondary">
+        {isFull ? 'Four are picked. Remove one to pick another.' : 'Compare holds up to four.'}
+      </Text>
+      <Button label="Done" onPress={close} />
+    </>
+  );
+
   return (
-    <Screen title="Pick watchpoints" isList>
+    <Screen title="Pick watchpoints" isList footer={footer}>
       <Column grow padY={CARD_GAP}>
-        <FlashList data={ids} keyExtractor={String} renderItem={renderRow} ItemSeparatorComponent={Divider} />
+        <FlashList keyboardShouldPersistTaps="handled" data={ids} keyExtractor={String} renderItem={renderRow} ItemSeparatorComponent={Divider} />
       </Column>
-      <Card>
-        {isError && <Notice isAlert text={WRITE_FAILED} />}
-        <Text accessibilityLiveRegion="polite" variant="small" color="textSecondary">
-          {isFull ? 'Four are picked. Remove one to pick another.' : 'Compare holds up to four.'}
-        </Text>
-        <Button label="Done" onPress={close} />
-      </Card>
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import {Button} from 'components/content/Button';
+import {Button, GuardedButton} from 'components/content/Button';
 import {Card} from 'components/content/Card';
 import {Footnote} from 'components/content/Footnote';
 import {Notice} from 'components/content/Notice';
@@ -38,7 +38,7 @@ export const MarkerScreen = ({watchpoint, reading}: WatchpointView) => {
       <Card>
         {writeError !== undefined && <Notice isAlert text={writeError} />}
         <Button label="Save" onPress={submit} disabled={!canSave} />
-        {watchpoint.marker && <Button label="Remove marker" look="outlined" onPress={remove} />}
+        {watchpoint.marker && <GuardedButton label="Remove marker" look="outlined" onPress={remove} />}
       </Card>
       <Footnote />
       <DiscardDialog guard={guard} />

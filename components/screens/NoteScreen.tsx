@@ -8,7 +8,7 @@ import {useNoteEditor} from 'hooks/useNoteEditor';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {countCharacters, fitsIn} from 'utils/text';
 import {WRITE_FAILED} from 'wording/failures';
-import {MAX_NOTE_LENGTH} from 'wording/inputs';
+import {MAX_NOTE_LENGTH, noteFormSchema} from 'wording/inputs';
 
 // Counting a huge paste at every keystroke would stall the keyboard.
 const MAX_COUNTED = 10 * MAX_NOTE_LENGTH;
@@ -33,7 +33,7 @@ export const NoteScreen = ({watchpoint}: WatchpointView) => {
           {count} of {MAX_NOTE_LENGTH} characters · {isUnsaved ? 'Not saved yet' : text === '' ? 'Saves as you type' : 'Saved'}
         </Text>
       </Card>
-      <DiscardDialog guard={guard} message={fitsIn(text, MAX_NOTE_LENGTH) ? WRITE_FAILED : `The note is over ${MAX_NOTE_LENGTH} characters, so your last changes are not saved.`} />
+      <DiscardDialog guard={guard} message={noteFormSchema.safeParse({text}).error?.issues[0]?.message ?? WRITE_FAILED} />
     </Screen>
   );
 };

@@ -65,6 +65,7 @@ export const WatchlineScreen = () => {
       right={<IconButton label="Add" icon="add" onPress={openSearch} />}>
       <FlashList
         testID="watchline"
+        keyboardShouldPersistTaps="handled"
         data={ids}
         keyExtractor={String}
         renderItem={renderRow}

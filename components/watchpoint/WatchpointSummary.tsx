@@ -5,12 +5,14 @@ import {useNotation} from 'hooks/useNotation';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {modelDay, shiftDay} from 'river/days';
 import {isStale} from 'river/freshness';
+import {openQuestion} from 'river/riverCheck';
 import {placeInSeason} from 'river/standing';
 import {colors} from 'theme/colors';
 import {describeShare} from 'wording/bands';
 import {describeFailedRefresh, NO_CACHE} from 'wording/failures';
 import {NO_HISTORY} from 'wording/headline';
 import {describeOutlookBriefly} from 'wording/outlook';
+import {CHECK_THE_RIVER, describeQuestionBriefly} from 'wording/rivers';
 import {describeSeasonBriefly} from 'wording/season';
 
 // With less room than this, the chip moves under the text.
@@ -30,6 +32,7 @@ export const WatchpointSummary = ({watchpoint, reading, season, lastError, now}:
   const notation = useNotation();
   const {fontScale} = useContentSize();
   const {latest = null, latestDate = null} = reading?.context ?? {};
+  const question = openQuestion(watchpoint.riverCheck);
   const place = reading && season && placeInSeason(season, reading, today);
   const asides = reading ? [place && describeSeasonBriefly(place, reading.context.band, notation), describeOutlookBriefly(reading, today, notation)] : [NO_CACHE];
 
@@ -49,6 +52,14 @@ export const WatchpointSummary = ({watchpoint, reading, season, lastError, now}:
         </Column>
         {reading && <BandChip testID="band-chip" context={reading.context} isStacked />}
       </Row>
+      {question && (
+        <Text variant="small" color="accentPressed">
+          <Text variant="smallStrong" color="accentPressed">
+            {CHECK_THE_RIVER}:
+          </Text>{' '}
+          {describeQuestionBriefly(question)}
+        </Text>
+      )}
       {asides.map(
         aside =>
           aside && (

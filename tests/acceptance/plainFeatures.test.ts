@@ -1,9 +1,9 @@
-import {screen, waitFor, within} from '@testing-library/react-native';
-import {Share} from 'react-native';
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {BackHandler, Modal, Share} from 'react-native';
 
 import {days, endingAt, sampleMarker, scriptedReading} from 'tests/sampleData';
 import {DAY, phone, START} from 'tests/support/phone';
-import {button, confirm, flip, isOn, openDetail, openTab, press, textOf, type} from 'tests/support/user';
+import {button, confirm, flip, isOn, openDetail, openTab, press, tap, textOf, type} from 'tests/support/user';
 
 describe('Note', () => {
   beforeEach(async () => {
@@ -29,6 +29,16 @@ describe('Note', () => {
     await type('Private note', 'Half a thou');
     await phone.setAppState('background');
     expect(phone.stored('note/w1').text).toBe('Half a thou');
+  });
+
+  test('a change made elsewhere meanwhile is kept beside the typed text, and both are shown', async () => {
+    await act(() => phone.module('store/notes').saveNote('w1', 'Newer, from the other tab', 'Old'));
+    await type('Private note', 'Old!');
+    expect(await screen.findByText(/also changed elsewhere/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Private note')).toHaveDisplayValue('Newer, from the other tab\n\nOld!');
+    await type('Private note', 'Newer');
+    await press('Back');
+    expect(phone.stored('note/w1').text).toBe('Newer');
   });
 
   test('over 2000 characters it says so, cuts nothing, and asks before leaving', async () => {
@@ -92,6 +102,45 @@ test('Edit name asks before it discards', async () => {
   expect(screen.getByRole('heading', {name: 'Reach 1'})).toBeOnTheScreen();
 });
 
+describe('a second tap, meant for what lay beneath,', () => {
+  test.each([
+    ['Delete all data', () => openTab('Settings').then(() => press('Delete all data'))],
+    ['Delete', () => openDetail().then(() => press('Delete'))],
+    ['Remove marker', () => openDetail().then(() => press('Marker'))],
+    [
+      'Discard',
+      () =>
+        openDetail()
+          .then(() => press('Edit name'))
+          .then(() => type('Name', 'Mill weir'))
+          .then(() => press('Back')),
+    ],
+  ])('does not press %s', async (label, open) => {
+    phone.store([{marker: sampleMarker()}]);
+    await phone.launch();
+    // On a busy machine, drawing alone could outlast the guard.
+    const letTimePass = phone.holdTimers(delay => delay >= 400 && delay <= 500);
+    await open();
+    await tap(button(label));
+    await phone.settle();
+    expect([button(label).props.accessibilityState.disabled, phone.system.writes]).toEqual([true, []]);
+    await act(async () => letTimePass());
+    expect(button(label)).toBeEnabled();
+  });
+});
+
+test('a dialog is no native modal, and Android’s Back closes it alone', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  phone.store([{}]);
+  await phone.launch();
+  await openDetail();
+  await press('Delete');
+  expect([screen.UNSAFE_queryByType(Modal), screen.queryByTestId('headline')]).toEqual([null, null]);
+  await act(async () => expect(listen.mock.lastCall[1]()).toBe(true));
+  expect(screen.queryByTestId('confirm-dialog')).toBeNull();
+  expect(screen.getByTestId('headline')).toBeOnTheScreen();
+});
+
 test('a share sheet that fails says so', async () => {
   jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity.'));
   phone.store([{}]);
@@ -118,6 +167,14 @@ describe('Settings', () => {
     await flip('Background checks', false);
     await phone.settle();
     expect(phone.system.registered.size).toBe(0);
+  });
+
+  test('the switch moves within the event that flips it, or a phone would force it back', async () => {
+    await openSettings();
+    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    expect(isOn('Background checks')).toBe(true);
+    await waitFor(() => expect(phone.system.registered.size).toBe(1));
+    await phone.settle();
   });
 
   test('a registration that the system lost is made again at start, and one that it refuses is reported', async () => {

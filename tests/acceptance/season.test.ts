@@ -4,7 +4,7 @@ import {refusal} from 'standIn/reply';
 import {days, endingAt, flatSeason, sampleCell, scriptedReading} from 'tests/sampleData';
 import {editDaily, editText, isSeasonRequest} from 'tests/support/faults';
 import {DAY, phone, START} from 'tests/support/phone';
-import {addPlace, confirm, dragTo, openDetail, press, refresh, review, seasonText, tap, textOf} from 'tests/support/user';
+import {addPlace, confirm, dragTo, lookAroundFrom, openDetail, press, refresh, seasonText, tap, textOf} from 'tests/support/user';
 
 const withPast = (flow, latest = 100, yearsOfFlow = 31) => ({history: [...days(yearsOfFlow * 365, flow), ...days(91, 100), latest]});
 
@@ -60,11 +60,7 @@ test.each([
   ['Düsseldorf', 'Much below usual'],
   ['Makoua', 'The model has no full past year'],
 ])('in the demo, %s reads “%s” after Save', async (town, standing) => {
-  await phone.launch();
-  await review(town);
-  await press('Fetch river cell');
-  await screen.findByText(/from the place/i);
-  await phone.settle();
+  await lookAroundFrom(town);
   await Promise.all(screen.queryAllByRole('radio', {name: /nearest/i}).map(tap));
   await press('Save');
   expect(await seasonText()).toMatch(new RegExp(`^${standing} `));

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Linking, Share} from 'react-native';
 
 import {days, endingAt, sampleCell, sampleMarker, scriptedReading} from 'tests/sampleData';
@@ -168,8 +168,7 @@ describe('acceptance checks', () => {
     await phone.launch();
     await openDetail();
     expect(screen.getByText('Gauge at the road bridge')).toBeOnTheScreen();
-    await press('Delete');
-    fireEvent.press(button('Cancel'));
+    await press('Delete', 'Cancel');
     expect(phone.system.storage.size).toBe(4);
 
     await confirm('Delete');

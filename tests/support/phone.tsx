@@ -1,17 +1,15 @@
 import {act, cleanupAsync, configure, screen, render} from '@testing-library/react-native';
-import {AppState, Dimensions} from 'react-native';
+import {range} from 'd3-array';
+import {AppState} from 'react-native';
 
 import {dependencies} from 'package.json';
 import {StandIn} from 'standIn/server';
-import {sampleStorage} from 'tests/sampleData';
+import {endingAt, sampleCell, sampleStorage} from 'tests/sampleData';
 import {FakeSystem} from 'tests/support/FakeSystem';
 import {isSeasonRequest} from 'tests/support/faults';
 
 const FIND_TIMEOUT = 10_001;
 configure({asyncUtilTimeout: FIND_TIMEOUT});
-
-// The preset's own screen has text at 200%.
-Dimensions.set({window: {width: 390, height: 844, scale: 2, fontScale: 1}});
 
 export const START = Date.parse('2026-11-23T14:05:00Z');
 export const HOUR = 3_600_000;
@@ -30,6 +28,9 @@ Object.entries(Object.getOwnPropertyDescriptors(reactNative)).forEach(([name, {g
   let value;
   void (get && Object.defineProperty(reactNative, name, {get: () => (value ??= get())}));
 });
+// The preset's own screen has text at 200%.
+void reactNative.useWindowDimensions;
+reactNative.Dimensions.set({window: {width: 390, height: 844, scale: 2, fontScale: 1}});
 SHARED_LIBRARIES.forEach(name => {
   const library = require(name);
   jest.doMock(name, () => library);
@@ -125,6 +126,13 @@ export const phone = {
     };
   },
 
+  /** Holds back the timers whose delay matches. Gives a function that fires them. */
+  holdTimers(matches) {
+    const held = [];
+    global.setTimeout = (callback, delay, ...args) => (matches(delay) ? void held.push(callback) : realTimeout(callback, delay, ...args));
+    return () => held.forEach(callback => callback());
+  },
+
   /** Starts the process as the system would for a background run, and calls what the entry file defined as the task. */
   async runTaskFromColdStart() {
     await this.boot();
@@ -154,6 +162,8 @@ beforeEach(async () => {
     listeners.add(listener);
     return {remove: () => listeners.delete(listener)};
   };
+  // A reply of another size than the stored sample would count as another river.
+  range(40).forEach(index => phone.standIn.script(sampleCell(index), endingAt(100)));
   process.env.EXPO_PUBLIC_STAND_IN_URL = phone.standIn.url;
 });
 

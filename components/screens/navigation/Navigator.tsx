@@ -5,6 +5,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {AboutScreen} from 'components/screens/AboutScreen';
 import {BandsScreen} from 'components/screens/BandsScreen';
 import {BriefScreen} from 'components/screens/BriefScreen';
+import {ChangeRiverScreen} from 'components/screens/ChangeRiverScreen';
 import {ComparePickerScreen} from 'components/screens/ComparePickerScreen';
 import {DetailScreen} from 'components/screens/DetailScreen';
 import {EditNameScreen} from 'components/screens/EditNameScreen';
@@ -26,6 +27,7 @@ const KEEP_PAGE_TITLE = {enabled: false};
 
 const Detail = withWatchpoint(DetailScreen);
 const EditName = withWatchpoint(EditNameScreen);
+const ChangeRiver = withWatchpoint(ChangeRiverScreen);
 const Marker = withWatchpoint(MarkerScreen);
 const Note = withWatchpoint(NoteScreen);
 const Brief = withWatchpoint(BriefScreen);
@@ -50,6 +52,7 @@ export const Navigator = () => {
         {/* iOS 26 swipes back from anywhere on the screen, which would take over a drag on the ribbon. */}
         <Stack.Screen name="Detail" component={Detail} options={{fullScreenGestureEnabled: false}} />
         <Stack.Screen name="EditName" component={EditName} />
+        <Stack.Screen name="ChangeRiver" component={ChangeRiver} />
         <Stack.Screen name="Marker" component={Marker} />
         <Stack.Screen name="Note" component={Note} />
         <Stack.Screen name="Brief" component={Brief} />
