@@ -7,6 +7,7 @@ const UNTRANSPILED = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+  '@exodus/bytes',
   'd3-',
   'internmap',
   'nanoid',
@@ -14,7 +15,7 @@ const UNTRANSPILED = [
   'yocto-queue',
 ];
 
-const NOT_PER_PLATFORM = ['<rootDir>/tests/prebuild.test.ts'];
+const NOT_PER_PLATFORM = ['<rootDir>/tests/prebuild.test.ts', '<rootDir>/tests/checkLive.test.ts'];
 
 const project = platform => {
   const {transform} = require(`jest-expo/${platform}/jest-preset`);
@@ -36,6 +37,13 @@ const project = platform => {
   };
 };
 
-const nativeProjects = {displayName: 'Native projects', testMatch: NOT_PER_PLATFORM, modulePathIgnorePatterns: ['<rootDir>/(dist|bench|android|ios)/']};
+const commands = {
+  displayName: 'Commands',
+  transform: {'\\.(mjs|[jt]s)$': 'babel-jest'},
+  testMatch: NOT_PER_PLATFORM,
+  modulePaths: ['<rootDir>'],
+  modulePathIgnorePatterns: ['<rootDir>/(dist|bench|android|ios)/'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+};
 
-module.exports = {projects: [...['ios', 'android'].map(project), nativeProjects], testTimeout: 60_000};
+module.exports = {projects: [...['ios', 'android'].map(project), commands], testTimeout: 60_000};

@@ -10,5 +10,5 @@ export default defineConfig({
   timeout: 90_000,
   expect: {timeout: 10_000},
   reporter: 'list',
-  use: {...PHONE, launchOptions: chromiumOptions, timezoneId: 'UTC', actionTimeout: 15_000},
+  use: {...PHONE, launchOptions: chromiumOptions, timezoneId: 'UTC', locale: 'en-GB', actionTimeout: 15_000},
 });

@@ -1,7 +1,7 @@
 export type Permission = 'granted' | 'denied';
 
-/** On Android the markers' channel can be turned off while the app's notifications are allowed. */
-export type Delivery = Permission | 'channel_blocked';
+/** A restored marker can have notify on before the user was ever asked. On Android the markers' channel can be turned off while the app's notifications are allowed. */
+export type Delivery = Permission | 'unasked' | 'channel_blocked';
 
 export interface NotificationGateway {
   requestPermission(): Promise<Permission>;

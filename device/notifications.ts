@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import {Platform} from 'react-native';
 
 import {NotificationGateway, Permission} from 'device/notificationGateway';
 import {CHANNEL_NAME} from 'wording/notifying';
@@ -24,10 +25,12 @@ export const notifications: NotificationGateway = {
   },
 
   async checkPermission() {
-    const permission = readPermission(await Notifications.getPermissionsAsync());
-    // iOS has no channels, and gives null.
-    const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-    return permission === 'granted' && channel?.importance === Notifications.AndroidImportance.NONE ? 'channel_blocked' : permission;
+    const {status}: {status: string} = await Notifications.getPermissionsAsync();
+    if (status !== 'granted') {
+      return status === 'undetermined' ? 'unasked' : 'denied';
+    }
+    const channel = Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL_ID) : null;
+    return channel?.importance === Notifications.AndroidImportance.NONE ? 'channel_blocked' : 'granted';
   },
 
   async notify(title, body, watchpointId) {

@@ -1,6 +1,7 @@
 import {useCallback, useEffect} from 'react';
 
 import {reconcileRegistration} from 'background/registration';
+import {files} from 'device/files';
 import {useWhileInFront} from 'hooks/useWhileInFront';
 import {recheckClockStyle} from 'store/clockStyle';
 import {recheckPermission} from 'store/permission';
@@ -11,7 +12,10 @@ import {loadStore} from 'store/storage';
 /** Loads the store, and catches up with whatever changed while the app was away. */
 export const useForegroundWork = (): void => {
   const isReady = useStore(state => state.load === 'ready');
-  useEffect(() => void loadStore(), []);
+  useEffect(() => {
+    void loadStore();
+    files.discardOffered();
+  }, []);
   useWhileInFront(
     useCallback(() => {
       recheckClockStyle();

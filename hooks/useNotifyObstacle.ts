@@ -14,6 +14,7 @@ export const useNotifyObstacle = (): NotifyObstacle | null => {
   const now = useNow();
   const obstacles: [NotifyObstacle, boolean][] = [
     ['unsupported', !notifications.isSupported],
+    ['unasked', permission === 'unasked'],
     ['permission', permission === 'denied'],
     ['channel', permission === 'channel_blocked'],
     ['restricted', registration === 'restricted'],

@@ -5,7 +5,7 @@ import {Point, Reading} from 'types/river';
 
 export type CellLocation = Pick<Watchpoint, 'cellLat' | 'cellLon' | 'cellDistanceKm'>;
 
-export const cellOf = ({cellLat, cellLon}: CellLocation): Point => ({lat: cellLat, lon: cellLon});
+export const cellOf = ({cellLat, cellLon}: Omit<CellLocation, 'cellDistanceKm'>): Point => ({lat: cellLat, lon: cellLon});
 
 export const locateCell = (place: Point, cell: Point): CellLocation => ({cellLat: cell.lat, cellLon: cell.lon, cellDistanceKm: distanceKm(place, cell)});
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import {files} from 'device/files';
 import {notifications} from 'device/notifications';
 import {interruptRequests} from 'network/gate';
 import {queryClient} from 'network/queryClient';
@@ -41,5 +42,6 @@ export const deleteAllData = async (): Promise<void> => {
     await AsyncStorage.multiRemove(keys.filter(key => !isRecord(key)));
     useStore.setState(NO_DATA);
   });
+  files.emptyCache();
   await notifications.dismissAll().catch(() => undefined);
 };

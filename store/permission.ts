@@ -14,4 +14,4 @@ const remember = async (answer: Promise<Delivery>): Promise<Delivery> => {
 
 export const recheckPermission = (): Promise<Delivery> => remember(notifications.checkPermission());
 
-export const askPermission = (): Promise<Delivery> => remember(notifications.requestPermission().then(() => notifications.checkPermission()));
+export const askPermission = (): Promise<Delivery> => remember(notifications.requestPermission().then(answer => (answer === 'granted' ? notifications.checkPermission() : answer)));

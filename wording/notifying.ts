@@ -2,7 +2,7 @@ import {CHECKS_OVERDUE_HOURS} from 'river/freshness';
 import {RunResult} from 'types/records';
 import {FAILURE_CAUSES} from 'wording/failures';
 
-export type NotifyObstacle = 'unsupported' | 'permission' | 'channel' | 'restricted' | 'checks_off' | 'refused' | 'overdue';
+export type NotifyObstacle = 'unsupported' | 'unasked' | 'permission' | 'channel' | 'restricted' | 'checks_off' | 'refused' | 'overdue';
 
 export const CHANNEL_NAME = 'Marker crossings';
 
@@ -13,6 +13,7 @@ const ONLY_IN_FRONT = 'markers are checked only when you open or refresh the app
 /** `short` follows "notify" in the marker's row. */
 export const OBSTACLES: Record<NotifyObstacle, {short: string; long: string}> = {
   unsupported: {short: 'needs a phone', long: 'Notifications are not available in a browser. They need the app on a phone.'},
+  unasked: {short: 'not allowed yet', long: 'Markers cannot notify you until you allow notifications.'},
   permission: {short: 'blocked', long: 'Notifications are turned off for this app, so markers cannot notify you. Allow them in system settings.'},
   channel: {short: 'blocked', long: `“${CHANNEL_NAME}” notifications are turned off, so markers cannot notify you. Allow them in system settings.`},
   restricted: {short: 'on, but background checks are not available', long: `${CHECKS_UNAVAILABLE} Here, ${ONLY_IN_FRONT}`},

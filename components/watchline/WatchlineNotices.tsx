@@ -11,7 +11,7 @@ import {describeDamage} from 'wording/failures';
 import {NotifyObstacle} from 'wording/notifying';
 
 // The others are the user's own choice, or cannot be mended, and the marker's row gives them.
-const UNEXPECTED: NotifyObstacle[] = ['permission', 'channel', 'refused', 'overdue'];
+const UNEXPECTED: NotifyObstacle[] = ['unasked', 'permission', 'channel', 'refused', 'overdue'];
 
 /** What concerns the whole list: damaged records, and markers that cannot notify. */
 export const WatchlineNotices = () => {

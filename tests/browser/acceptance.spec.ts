@@ -89,7 +89,7 @@ test('8. Offline cache', async ({phone, page, context}) => {
   await phone.press('Refresh');
   await expect(phone.text('Refresh failed. There was no connection. Last good data: 23 Nov, 12:05.')).toBeVisible();
   await phone.press('Share brief', 'Share');
-  await expect(phone.byId('brief-text')).toContainText('110 m³/s on 22 Nov 2026');
+  await expect(phone.byId('brief-text')).toContainText('110 m³/s on Sun 22 Nov 2026');
   await expect(phone.text('copied to the clipboard')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(await phone.byId('brief-text').textContent());
 });

@@ -24,8 +24,9 @@ test('the demo prints its address, says that it is sample data, and runs the cor
     await phone.press('Save');
     await expect(phone.byId('context-card')).toContainText('cell 4.225, 103.375');
     await expect(phone.text(/^Sample data$/)).toBeVisible();
+    await expect(phone.byId('season')).toContainText('Much above usual');
     expect([...hosts]).toEqual(['127.0.0.1']);
-    expect(await page.evaluate(() => Object.keys(localStorage).map(key => key.split('/')[0]))).toEqual(['sample', 'sample']);
+    expect(await page.evaluate(() => Object.keys(localStorage).map(key => key.split('/')[0]))).toEqual(['sample', 'sample', 'sample']);
   } finally {
     demo.kill();
   }

@@ -44,7 +44,7 @@ test('a tour contacts only the two Open-Meteo hosts, and sends no name or note',
   await tour(phone, name => photograph(page, name));
   expect([...new Set(phone.outgoing.map(url => url.host))].sort()).toEqual(PROVIDER_HOSTS);
   expect([...new Set(phone.outgoing.flatMap(url => [...url.searchParams.keys()]))].sort().join()).toBe(
-    'count,daily,forecast_days,format,language,latitude,longitude,name,past_days',
+    'count,daily,end_date,forecast_days,format,language,latitude,longitude,name,past_days,start_date',
   );
   expect(sent.filter(request => [PRIVATE_NAME, PRIVATE_NOTE].some(secret => request.includes(secret.split(' ')[0])))).toEqual([]);
 });

@@ -1,5 +1,7 @@
 import {Platform} from 'react-native';
 
+import {FakeFiles} from 'tests/support/FakeFiles';
+
 const IMPORTANCE = {NONE: 2, DEFAULT: 5};
 
 const forever = () => new Promise(() => undefined);
@@ -16,6 +18,7 @@ export class FakeSystem {
   /** Reads wait for this. */
   readGate = Promise.resolve();
 
+  files = new FakeFiles();
   uses24HourClock = true;
 
   isConnected = true;
@@ -65,6 +68,7 @@ export class FakeSystem {
         addEventListener: listener => (process.connectionListeners.add(listener), listener({isConnected: this.isConnected}), () => process.connectionListeners.delete(listener)),
         refresh: async () => (this.netInfoCalls.push('refresh'), {isConnected: this.isConnected}),
       },
+      ...this.files.modules(),
       'expo-localization': {getCalendars: () => [{uses24hourClock: this.uses24HourClock}]},
       'expo-notifications': {
         ...guard(this.notificationCalls()),
