@@ -55,11 +55,15 @@ export class StandIn {
     await once(this.server.close(), 'close');
   }
 
-  script(point: Point, script: Script): void {
+  setRiver(point: Point, river: River): void {
     const cell = cellFor(point);
     if (cell) {
-      this.scripted.set(cellKey(cell), scriptRiver(script));
+      this.scripted.set(cellKey(cell), river);
     }
+  }
+
+  script(point: Point, script: Script): void {
+    this.setRiver(point, scriptRiver(script));
   }
 
   misbehave(fault: Fault, {when = () => true, times = Infinity}: FaultScope = {}): void {

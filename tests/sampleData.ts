@@ -59,7 +59,7 @@ export const flatSeason = ([p10, p25, p75, p90]: [number, number, number, number
 });
 
 /** Cell centres far from the stand-in's towns, one for each sample watchpoint. */
-export const sampleCell = (index: number): Point => tidyCell({lat: 55.025 + Math.floor(index / 20) * 0.5, lon: 60.025 + (index % 20) * 0.5});
+export const sampleCell = (index: number): Point => tidyCell({lat: 55.025 + (Math.floor(index / 20) % 20) * 0.5, lon: 60.025 + (index % 20) * 0.5 + Math.floor(index / 400) * 10});
 
 export const sampleMarker = (changes: Partial<Marker> = {}): Marker => ({
   pct: 150,

@@ -9,7 +9,7 @@ export const BANDS_ARE_PROMPTS = 'Each band is an evidence prompt, not a flood c
 
 export const EVIDENCE_PROMPT_MEANS = 'An evidence prompt is a reason to look closer, at a gauge or official warnings. It is not a flood category, and says nothing about safety.';
 
-export const RECENT_MEDIAN_MEANS = 'The recent median is the middle value of the last 92 days: half of them had more flow, and half had less.';
+export const RECENT_MEDIAN_MEANS = 'The recent median is the middle value of the last 92 days. It says nothing about the season.';
 
 export const OPEN_METEO_URL = 'https://open-meteo.com/';
 

@@ -1,4 +1,3 @@
-import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {format as numberFormat} from 'd3-format';
 import {format as dateFormat} from 'date-fns/format';
 
@@ -29,7 +28,8 @@ export const notationFor = ({unit: unitId, uses24Hours, isLasting = false}: Pref
   const flow = (value: number) => `${rounded(convert(value))} ${unit}`;
   const day = isLasting ? 'd MMM yyyy' : 'd MMM';
   const clock = uses24Hours ? 'HH:mm' : 'h:mm a';
-  const modelDate = (pattern: string) => (date: IsoDate) => dateFormat(new UTCDateMini(Date.parse(date)), pattern);
+  // Read and written in the same zone, a model day keeps its date on every phone.
+  const modelDate = (pattern: string) => (date: IsoDate) => dateFormat(new Date(`${date}T12:00:00`), pattern);
   // Instants, unlike model days, read in the phone's own zone.
   const time = (instant: number) => dateFormat(instant, `${day}, ${clock}${isLasting ? " '(UTC'xxx')'" : ''}`);
   return {

@@ -13,7 +13,7 @@ const RISE = [100, 120, 300, 200, days(26, 110)];
 
 test.each([
   [100, [80, 70, 300, days(27, 120)], 'Forecast to rise to about 300 m³/s on Wed 25 Nov, then fall.'],
-  [100, [days(20, 100), days(10, 110)], 'Forecast to rise to about 110 m³/s on Sun 13 Dec, which is much less certain.'],
+  [100, [days(20, 100), days(10, 110)], 'Forecast to rise to about 110 m³/s on Sun 13 Dec (much less certain).'],
   [100, [98, 95, 80, days(27, 50)], 'Forecast to be near this level until 24 Nov, then fall to about 50.0 m³/s by 26 Nov.'],
   [100, [88, 104, 95, 80, days(25, 50), 30], 'After a dip, forecast to be near this level until 25 Nov, then fall to about 30.0 m³/s by 22 Dec, which is much less certain.'],
   [100, [days(30, 90)], 'Forecast to fall to about 90.0 m³/s by 23 Nov.'],

@@ -8,11 +8,16 @@ type Forecast = Extract<Outlook, {highSide: unknown}>;
 
 const doubt = (date: IsoDate, today: IsoDate): string => (isMuchLessCertain(date, today) ? ', which is much less certain' : '');
 
+const asideOfDoubt = (date: IsoDate, today: IsoDate): string => (isMuchLessCertain(date, today) ? ' (much less certain)' : '');
+
 const describeCourse = (outlook: Forecast, today: IsoDate, {flow, day, weekday}: Notation): Statement => {
   switch (outlook.kind) {
     case 'rises': {
       const {peak, thenFalls} = outlook;
-      return {emphasis: 'to rise', text: `forecast to rise to about ${flow(peak.flow)} on ${weekday(peak.date)}${doubt(peak.date, today)}${thenFalls ? ', then fall' : ''}.`};
+      return {
+        emphasis: 'to rise',
+        text: `forecast to rise to about ${flow(peak.flow)} on ${weekday(peak.date)}${asideOfDoubt(peak.date, today)}${thenFalls ? ', then fall' : ''}.`,
+      };
     }
     case 'falls': {
       const {low, level} = outlook;
@@ -53,5 +58,5 @@ export const describeOutlook = (outlook: Outlook, today: IsoDate, notation: Nota
 export const describeOutlookBriefly = (reading: Reading, today: IsoDate, notation: Notation): string | null => {
   const peak = findPeakBeyondBand(reading, today);
   const percent = peak && percentOfMedian(peak.flow, reading.context.baselineMedian);
-  return peak && `Forecast to reach about ${percent === null ? notation.flow(peak.flow) : percentText(percent)} on ${notation.weekday(peak.date)}${doubt(peak.date, today)}`;
+  return peak && `Forecast to reach about ${percent === null ? notation.flow(peak.flow) : percentText(percent)} on ${notation.weekday(peak.date)}${asideOfDoubt(peak.date, today)}`;
 };

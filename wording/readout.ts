@@ -16,8 +16,8 @@ export interface DayReadout {
   usual: string;
 }
 
-const FULL_LABELS = {range: 'Middle half of forecasts (p25–p75)', median: 'the recent median', usual: 'Usual for this date'};
-const COMPACT_LABELS = {range: 'p25–p75', median: 'median', usual: 'Usual'};
+const FULL_LABELS = {forecast: 'forecast median', range: 'Middle half (p25–p75)', median: 'the recent median', usual: 'Usual for this date'};
+const COMPACT_LABELS = {forecast: 'forecast', range: 'p25–p75', median: 'median', usual: 'Usual'};
 
 interface ReadoutStyle {
   median: number | null;
@@ -27,7 +27,7 @@ interface ReadoutStyle {
   isCompact: boolean;
 }
 
-const labelsFor = ({isCompact}: Pick<ReadoutStyle, 'isCompact'>) => (isCompact ? COMPACT_LABELS : FULL_LABELS);
+const labelsFor = ({isCompact}: ReadoutStyle) => (isCompact ? COMPACT_LABELS : FULL_LABELS);
 
 const describeDetail = (day: DayValue, style: ReadoutStyle): string => {
   if (day.kind === 'forecast') {
@@ -40,16 +40,16 @@ const describeDetail = (day: DayValue, style: ReadoutStyle): string => {
   return percent === null ? 'Modeled daily mean' : capitalised(`${percentText(percent, style.marker)} of ${labelsFor(style).median}`);
 };
 
-/** For keeping room, before past years are known. */
-export const longestUsual = (isCompact: boolean): string => `${labelsFor({isCompact}).usual}: 00,000–00,000`;
-
 const describeUsual = (usual: UsualRange, style: ReadoutStyle): string =>
   `${labelsFor(style).usual}: ${isUsuallyDry(usual) ? 'dry' : style.notation.bareRange(usual.p25, usual.p75)}`;
+
+/** For keeping room, before past years are known. The range is taken to be up to twice the highest flow. */
+export const longestUsual = (highest: number, style: ReadoutStyle): string => describeUsual({p10: 0, p25: highest, p75: highest * 2, p90: Infinity}, style);
 
 export const describeDay = (day: DayValue, usual: UsualRange | null, style: ReadoutStyle): DayReadout => {
   const value = plottedValue(day);
   return {
-    heading: `${style.notation.weekday(day.date)} · ${day.kind === 'history' ? 'history' : 'forecast median'}`,
+    heading: `${style.notation.weekday(day.date)} · ${day.kind === 'history' ? 'history' : labelsFor(style).forecast}`,
     value: value === null ? 'Unavailable' : style.notation.flow(value),
     detail: describeDetail(day, style),
     usual: usual ? describeUsual(usual, style) : '',

@@ -15,12 +15,12 @@ export const nameSize = (meanFlow: number): string => capitalised(SIZE_NAMES[siz
 
 export const describeMean = (meanFlow: number, notation: Notation): string => `About ${notation.flow(meanFlow)} on average`;
 
-const sizeAndFlow = (meanFlow: number, notation: Notation): string => `a ${SIZE_NAMES[sizeOf(meanFlow)]}, about ${notation.flow(meanFlow)}`;
+const sizeAndFlow = (meanFlow: number, notation: Notation): string => `a ${SIZE_NAMES[sizeOf(meanFlow)]} (about ${notation.flow(meanFlow)})`;
 
 export const describeLarger = (larger: NearbyFlow, ownMean: number | null, notation: Notation): string =>
   paragraph(
-    ownMean !== null && `This cell is ${sizeAndFlow(ownMean, notation)} on average.`,
-    `A much larger flow is modeled ${distanceText(larger.distanceKm)} from the place: ${sizeAndFlow(larger.meanFlow, notation)}.`,
+    ownMean !== null && `This cell is ${sizeAndFlow(ownMean, notation)}.`,
+    `${capitalised(sizeAndFlow(larger.meanFlow, notation))} is modeled ${distanceText(larger.distanceKm)} from the place.`,
   );
 
 export const describeQuestion = (question: RiverQuestion, ownMean: number | null, notation: Notation): string =>

@@ -64,7 +64,9 @@ export const explainNoStanding = (season: Season | null): string => {
     return 'Not yet compared with past years.';
   }
   const isEmpty = season.yearlyPeaks.length === 0 && season.packedRanges === '';
-  return isEmpty ? 'The model has no full past year for this cell.' : `The model has fewer than ${MIN_YEARS} past years here, too few to say what is usual.`;
+  return isEmpty
+    ? 'The model has no past years for this cell, so there is no usual range.'
+    : `The model has fewer than ${MIN_YEARS} past years here, too few to say what is usual.`;
 };
 
 export const describeSeasonFailure = (kind: FailureKind): string => `Could not fetch past years. ${FAILURE_CAUSES[kind]}`;

@@ -1,29 +1,26 @@
 import {Card} from 'components/content/Card';
 import {Notice} from 'components/content/Notice';
-import {Column, IconName, Row, Text} from 'components/core';
+import {Column, Row, Text} from 'components/core';
 import {ExplainedBand} from 'components/detail/ExplainedBand';
-import {HeadlineLine, StatementText} from 'components/detail/HeadlineLine';
-import {SeasonLine} from 'components/detail/SeasonLine';
+import {Prospects} from 'components/detail/Prospects';
 import {useContentSize} from 'hooks/useContentSize';
 import {useNotation} from 'hooks/useNotation';
 import {WatchpointView} from 'hooks/useWatchpoint';
 import {findCautions} from 'river/cautions';
 import {modelDay} from 'river/days';
-import {Outlook} from 'river/outlook';
 import {Reading} from 'types/river';
 import {describeCaution} from 'wording/cautions';
 import {paragraph} from 'wording/display';
 import {describeFailedRefresh, describeStaleness} from 'wording/failures';
 import {NO_HISTORY, writeHeadline} from 'wording/headline';
 
-const FORECAST_ICONS: Partial<Record<Outlook['kind'], IconName>> = {rises: 'trending-up', falls: 'trending-down', level: 'arrow-forward'};
-
 /** The bottom line first: how high, whether that is unusual, and where it is going, with whatever makes it out of date. */
 export const Headline = ({watchpoint, reading, season, lastError, now}: WatchpointView & {reading: Reading; now: number}) => {
   const notation = useNotation();
   const {hasLargeText} = useContentSize();
   const today = modelDay(now);
-  const {latest, season: standing, forecast} = writeHeadline({reading, season, marker: watchpoint.marker, today}, notation);
+  const headline = writeHeadline({reading, season, marker: watchpoint.marker, today}, notation);
+  const {latest} = headline;
   const overdue = findCautions(watchpoint.cellDistanceKm, reading, today).find(({kind}) => kind === 'overdue');
   const age = paragraph(overdue && describeCaution(overdue, notation), describeStaleness(reading.fetchedAt, now, notation));
 
@@ -42,10 +39,7 @@ export const Headline = ({watchpoint, reading, season, lastError, now}: Watchpoi
       </Column>
       {age !== '' && <Notice icon="time-outline" text={age} />}
       {lastError && <Notice isAlert text={describeFailedRefresh(lastError, reading.fetchedAt, notation)} />}
-      {latest && <SeasonLine key={watchpoint.cellVersion} watchpoint={watchpoint} season={season} statement={standing} typicalFlow={reading.context.latest ?? 0} />}
-      <HeadlineLine testID="outlook" icon={FORECAST_ICONS[forecast.kind] ?? 'help-circle-outline'}>
-        <StatementText {...forecast} />
-      </HeadlineLine>
+      <Prospects key={watchpoint.cellVersion} watchpoint={watchpoint} season={season} latest={reading.context.latest} headline={headline} />
     </Card>
   );
 };

@@ -24,11 +24,10 @@ export const StatementText = ({text, emphasis}: Statement) => {
 interface Props {
   icon: IconName;
   testID: string;
-  minHeight?: number;
 }
 
-export const HeadlineLine = ({icon, testID, minHeight, children}: PropsWithChildren<Props>) => (
-  <Row testID={testID} gap={GAP} align="flex-start" style={{minHeight}}>
+export const HeadlineLine = ({icon, testID, children}: PropsWithChildren<Props>) => (
+  <Row testID={testID} gap={GAP} align="flex-start">
     <Column justify="center" style={{height: typeScale.small.lineHeight * useContentSize().fontScale}}>
       <Icon name={icon} size={ICON_SIZE} />
     </Column>

@@ -1,30 +1,21 @@
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
 
 import {Row, Text, Touchable} from 'components/core';
-import {HeadlineLine, LINE_INDENT, StatementText} from 'components/detail/HeadlineLine';
-import {useContentSize} from 'hooks/useContentSize';
-import {useNotation} from 'hooks/useNotation';
+import {HeadlineLine, StatementText} from 'components/detail/HeadlineLine';
 import {useWhileInFront} from 'hooks/useWhileInFront';
 import {ensureSeason, refetchSeason, useSeasonAttempt} from 'store/seasons';
-import {estimateTextHeight} from 'theme/typography';
 import {Season, Watchpoint} from 'types/records';
-import {COMPARING, describeSeasonFailure, explainNoStanding, longestSeasonStatement, SeasonStatement} from 'wording/season';
+import {COMPARING, describeSeasonFailure, explainNoStanding, SeasonStatement} from 'wording/season';
 
 interface Props {
   watchpoint: Watchpoint;
   season: Season | null;
   /** Null when the season gives no standing. */
   statement: SeasonStatement | null;
-  /** The size of flow that the range will have. */
-  typicalFlow: number;
 }
 
-/** Fetches the season if need be. A line that opens without a standing keeps room for the longest, so nothing moves when it arrives. */
-export const SeasonLine = ({watchpoint, season, statement, typicalFlow}: Props) => {
-  const {width, fontScale} = useContentSize();
-  const longest = longestSeasonStatement(typicalFlow, useNotation());
-  const [keepsRoom] = useState(statement === null);
-  const room = estimateTextHeight(longest.text, 'smallStrong', fontScale, width - LINE_INDENT) + estimateTextHeight(longest.notes, 'caption', fontScale, width - LINE_INDENT);
+/** Fetches the season if need be. Until it is in, or if it cannot be had, a quiet line says so. */
+export const SeasonLine = ({watchpoint, season, statement}: Props) => {
   const attempt = useSeasonAttempt(watchpoint);
   const {id} = watchpoint;
   useWhileInFront(useCallback(() => void ensureSeason(id), [id]));
@@ -32,7 +23,7 @@ export const SeasonLine = ({watchpoint, season, statement, typicalFlow}: Props) 
   const isComparing = attempt ? attempt.failure === null : season === null;
 
   return (
-    <HeadlineLine testID="season" icon="calendar-outline" minHeight={keepsRoom ? room : undefined}>
+    <HeadlineLine testID="season" icon="calendar-outline">
       {statement ? (
         <>
           <StatementText {...statement} />

@@ -37,7 +37,7 @@ export const Readout = ({longestUsual, ...props}: Props & {longestUsual: string}
   });
   const heading = layOut('heading', 'caption', PADDING);
   const value = layOut('value', hasLargeText ? 'heading' : 'title', TOUCH_TARGET);
-  const parts = [heading, value, layOut('detail', 'caption', PADDING), layOut('usual', 'caption', PADDING, [longestUsual])];
+  const parts = [heading, value, layOut('detail', 'caption', PADDING), layOut('usual', 'caption', PADDING, [longestUsual, ...props.readouts.map(({usual}) => usual)])];
 
   return (
     <Column fill="page" padY={PADDING} style={{borderRadius: RADIUS}}>

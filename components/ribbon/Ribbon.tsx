@@ -46,16 +46,14 @@ export const Ribbon = ({timeline, usual, context: {baselineMedian: median, lates
     () => layOut(timeline, usual, median, notation, width, fontScale),
     [timeline, usual, median, notation, width, fontScale],
   );
-  const readouts = useMemo(
-    () => timeline.days.map((day, index) => describeDay(day, usual[index] ?? null, {median, marker, notation, isCompact})),
-    [timeline, usual, median, marker, notation, isCompact],
-  );
+  const style = useMemo(() => ({median, marker, notation, isCompact}), [median, marker, notation, isCompact]);
+  const readouts = useMemo(() => timeline.days.map((day, index) => describeDay(day, usual[index] ?? null, style)), [timeline, usual, style]);
   const selection = useSelection(timeline.days, latestDate ?? timeline.forecastStart);
   const divider = {text: describeDivider(timeline.forecastStart, today, notation), x: shapes.dividerX};
 
   return (
     <Column gap={6}>
-      <Readout selection={selection} readouts={readouts} longestUsual={longestUsual(isCompact)} />
+      <Readout selection={selection} readouts={readouts} longestUsual={longestUsual(max(timeline.days, plottedValue) || 1, style)} />
       <Column>
         <Row style={{marginBottom: 2 * fontScale}}>
           <Text variant="caption" color="textSecondary" style={{width: gutter}}>

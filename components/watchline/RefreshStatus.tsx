@@ -1,4 +1,5 @@
 import {Column, Divider, Text} from 'components/core';
+import {useContentSize} from 'hooks/useContentSize';
 import {useIsPaused} from 'network/gate';
 import {CELLS_PER_REQUEST} from 'river/refreshRun';
 import {useRefreshProgress} from 'store/refreshProgress';
@@ -13,6 +14,7 @@ export const RefreshStatus = () => {
   const summary = useStore(summarise);
   const run = useRefreshProgress(progress => progress.longest);
   const isPaused = useIsPaused();
+  const variant = useContentSize().hasLargeText ? 'caption' : 'small';
   const isLong = run !== undefined && (run.total > CELLS_PER_REQUEST || isPaused);
   return (
     (isLong || summary !== null) && (
@@ -20,12 +22,12 @@ export const RefreshStatus = () => {
         <Divider />
         <Column fill="tint" padX={CARD_PADDING} padY={8}>
           {isLong && (
-            <Text testID="refresh-progress" variant="small">
+            <Text testID="refresh-progress" variant={variant}>
               {describeProgress(run.done, run.total, isPaused)}
             </Text>
           )}
           {summary !== null && (
-            <Text testID="refresh-summary" accessibilityLiveRegion="polite" variant="small">
+            <Text testID="refresh-summary" accessibilityLiveRegion="polite" variant={variant}>
               {summary}
             </Text>
           )}

@@ -1,4 +1,5 @@
 import {Icon, IconName, Row, Text} from 'components/core';
+import {useContentSize} from 'hooks/useContentSize';
 import {changingDirection} from 'river/movement';
 import {ColorKey} from 'theme/colors';
 import {Band, Context} from 'types/river';
@@ -23,9 +24,11 @@ interface Props {
 export const BandChip = ({context, isStacked = false, isLink = false, testID}: Props) => {
   const {icon, fill, ink} = LOOKS[context.band];
   const name = BAND_NAMES[context.band];
+  // With large text the chip has a line of its own.
+  const stackEdge = useContentSize().hasLargeText ? 'flex-start' : 'flex-end';
   const direction = context.band === 'changing' ? changingDirection(context) : undefined;
   return (
-    <Row wrap={!isStacked} align={isStacked ? 'flex-end' : 'center'} style={{flexDirection: isStacked ? 'column-reverse' : 'row', columnGap: 6, flexShrink: 1}}>
+    <Row wrap={!isStacked} align={isStacked ? stackEdge : 'center'} style={{flexDirection: isStacked ? 'column-reverse' : 'row', columnGap: 6, flexShrink: 1}}>
       <Text variant="caption" color={isLink ? 'accentPressed' : 'textSecondary'} style={isLink && {textDecorationLine: 'underline'}}>
         Evidence prompt
       </Text>

@@ -29,7 +29,7 @@ test('a tap selects a day, and the buttons step from it until an end', async () 
 test('a screen reader steps through the days', async () => {
   await open();
   await stepAsScreenReader('increment');
-  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Mon 23 Nov · forecast median, 100 m³/s, Middle half of forecasts (p25–p75): 80.0–120'});
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: 'Mon 23 Nov · forecast median, 100 m³/s, Middle half (p25–p75): 80.0–120'});
   await stepAsScreenReader('decrement');
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: /^Sun 22 Nov · history/});
 });

@@ -24,7 +24,7 @@ describe('Save with no answer asks first', () => {
 
   test('with both sizes, and stores nothing until it is answered', async () => {
     expect(textOf('river-question')).toMatch(
-      /^Which river do you mean\? This cell is a stream or ditch, about 0\.\d\d m³\/s.* 3\.6 km from the place: a very large river, about [\d,]{5,6} m³\/s\./,
+      /^Which river do you mean\? This cell is a stream or ditch \(about 0\.\d\d m³\/s\)\. A very large river \(about [\d,]{5,6} m³\/s\) is modeled 3\.6 km from the place\./,
     );
     expect(screen.queryByLabelText('Name')).toBeNull();
     await press('Cancel');
@@ -91,7 +91,7 @@ test.each([
   expect(textOf('watchpoint-row')).toContain('Check the river: a much larger one is nearby');
   await openDetail();
   await press('Share brief');
-  expect(textOf('brief-text')).toMatch(/• Check the river\. This cell is a stream or ditch.*a very large river/);
+  expect(textOf('brief-text')).toMatch(/• Check the river\. This cell is a stream or ditch.*A very large river/);
   await press('Back', 'Use the larger river');
   await expectCell(RIVER);
   expect(question()).toBeNull();
@@ -112,7 +112,7 @@ describe('format 1', () => {
     storeOld();
     await phone.launch();
     await openDetail();
-    expect(textOf('river-question')).toContain('4.1 km from the place: a very large river, about 11,640 m³/s');
+    expect(textOf('river-question')).toContain('A very large river (about 11,640 m³/s) is modeled 4.1 km from the place.');
     await press(answer);
     await waitFor(() => expect(question()).toBeNull());
     await expectCell(cell);
@@ -230,7 +230,7 @@ describe('a refresh with other values for the same days', () => {
     expect(textOf('watchpoint-row')).toMatch(/4\.50 m³\/s.*Check the river: its modeled flow changed size Fetched/);
     await openDetail();
     expect(textOf('river-question')).toContain('from about 1,800 m³/s to 18.0 m³/s');
-    expect([phone.system.sent, await seasonText()]).toEqual([[], expect.stringContaining('no full past year')]);
+    expect([phone.system.sent, await seasonText()]).toEqual([[], expect.stringContaining('no past years')]);
     await press('Keep the nearest');
     await waitFor(() => expect(question()).toBeNull());
   });

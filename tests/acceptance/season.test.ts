@@ -58,7 +58,7 @@ test.each([
   ['Koblenz', 'Above usual'],
   ['Passau', 'Below usual'],
   ['Düsseldorf', 'Much below usual'],
-  ['Makoua', 'The model has no full past year'],
+  ['Makoua', 'The model has no past years'],
 ])('in the demo, %s reads “%s” after Save', async (town, standing) => {
   await lookAroundFrom(town);
   await Promise.all(screen.queryAllByRole('radio', {name: /nearest/i}).map(tap));
@@ -72,8 +72,8 @@ test.each([
   ['cut off', editText(body => body.slice(0, 50_000)), 'could not be read'],
   ['oversized', editDaily(({time, river_discharge}) => ({time: [...time, '2023-01-01'], river_discharge: [...river_discharge, 1]})), 'could not be read'],
   ['missing a date', editDaily(({time, river_discharge}) => ({time: time.toSpliced(9, 1), river_discharge: river_discharge.slice(1)})), 'could not be read'],
-  ['all null', editDaily(({time}) => ({river_discharge: days(time.length, null)})), 'no full past year'],
-  ['without data', refusal(400, 'No data is available for this location'), 'no full past year'],
+  ['all null', editDaily(({time}) => ({river_discharge: days(time.length, null)})), 'no past years'],
+  ['without data', refusal(400, 'No data is available for this location'), 'no past years'],
   ['short', editDaily(({time, river_discharge}) => ({time: time.slice(0, 4000), river_discharge: river_discharge.slice(0, 4000)})), 'fewer than 20 past years'],
 ])('a reply that is %s leaves Detail whole, with a quiet line and a retry', async (_, fault, words) => {
   phone.standIn.misbehave(fault, {when: isSeasonRequest, times: 1});

@@ -72,7 +72,7 @@ describe('acceptance checks', () => {
     await openDetail();
     expect(textOf('ribbon-readout')).toBe('Sun 22 Nov · history 110 m³/s 110% of the recent median');
     await dragTo(1);
-    expect(textOf('ribbon-readout')).toBe('Tue 22 Dec · forecast median 200 m³/s Middle half of forecasts (p25–p75): 160–240');
+    expect(textOf('ribbon-readout')).toBe('Tue 22 Dec · forecast median 200 m³/s Middle half (p25–p75): 160–240');
     await dragTo(0);
     expect(textOf('ribbon-readout')).toMatch(/^Sun 23 Aug · history 100 m³\/s/);
   });

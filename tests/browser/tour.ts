@@ -20,7 +20,7 @@ export const tour = async (phone, inspect) => {
   await phone.press('Fetch river cell');
   await visit('Review', 'Very large river');
   await phone.press('Save');
-  await visit('River question', 'A much larger flow');
+  await visit('River question', 'is modeled 3.6 km from the place');
   await phone.press('Use the larger river');
   await visit('Detail', /usual for 22 Nov/i);
   await phone.byId('headline').getByText('Evidence prompt').tap();
