@@ -88,7 +88,8 @@ export const throughGate = <Result>(cost: number, {priority, signal, onSent}: Tu
       admitNext();
     });
     onAbort(signal, () => controller.abort());
-    admitNext();
+    // Requests made together, as when Detail opens, all join the queue before one is chosen.
+    queueMicrotask(admitNext);
   });
 
 /** Drops every request, sent or waiting. */

@@ -90,7 +90,7 @@ describe('context', () => {
   test('a river that dried for a few days and flows again says so, though its band is steady', () => {
     const reading = read(days(87, 100), 0, 0, 0, 0, 90);
     expect(reading.context.band).toBe('steady');
-    expect(explain(reading)).toContain('flow rose from zero the day before');
+    expect(explain(reading)).toContain('On 22 Nov flow rose from zero.');
   });
 
   test('91×0.01, 0.02 is 200% and high relative, with the small-flow caution', () => {

@@ -69,7 +69,7 @@ export const packRanges = (ranges: (UsualRange | null)[]): string => {
 export const usualOn = ({packedRanges}: Season, date: IsoDate): UsualRange | null => {
   const day = daysBetween(`${COMMON_YEAR}-01-01`, COMMON_YEAR + date.slice(4).replace('-02-29', '-02-28'));
   const width = packedRanges.length / DAYS_IN_YEAR / 4;
-  const read = (column: number) => parseInt(packedRanges.slice((day * 4 + column) * width, (day * 4 + column + 1) * width), RADIX) / 100;
-  const usual = {p10: read(0), p25: read(1), p75: read(2), p90: read(3)};
-  return Number.isInteger(width) && Object.values(usual).every(flow => flow >= 0) ? usual : null;
+  const packed = packedRanges.slice(day * 4 * width, (day + 1) * 4 * width);
+  const read = (column: number) => parseInt(packed.slice(column * width, (column + 1) * width), RADIX) / 100;
+  return Number.isInteger(width) && /^[\da-z]+$/.test(packed) ? {p10: read(0), p25: read(1), p75: read(2), p90: read(3)} : null;
 };

@@ -1,16 +1,17 @@
 import {group} from 'd3-array';
 
 import {files} from 'device/files';
+import {CopiedWatchpoint, CopyProblem, MAX_COPY_MEGABYTES, RestoreReport} from 'river/copy';
 import {isSameCell} from 'river/grid';
 import {restartMarker} from 'river/marker';
 import {cellOf, locateCell} from 'river/watchpoint';
 import {copyFileName, readCopy, writeCopy} from 'store/copyFormat';
+import {CACHE_KINDS, recordKey} from 'store/keys';
 import {refreshDue} from 'store/refresh';
 import {listWatchpoints, StoredData} from 'store/state';
-import {inWriteQueue} from 'store/storage';
+import {inWriteQueue, sweep} from 'store/storage';
 import {nextCreatedAt} from 'store/watchpoints';
 import {Entry, put, putWatchpoints} from 'store/writes';
-import {CopiedWatchpoint, CopyProblem, MAX_COPY_MEGABYTES, RestoreReport} from 'types/copy';
 import {Watchpoint} from 'types/records';
 import {keepBoth} from 'utils/keepBoth';
 import {localDay} from 'wording/notation';
@@ -63,6 +64,9 @@ const planRestore = (copy: CopiedWatchpoint[], data: StoredData) => {
 const restore = (copy: CopiedWatchpoint[]): Promise<RestoreReport> =>
   inWriteQueue(async data => {
     const {watchpoints, notes, report} = planRestore(copy, data);
+    // The caches of a damaged watchpoint may be of another river than its copy.
+    const mended = watchpoints.filter(({id}) => data.damaged.some(damage => damage.kind === 'watchpoint' && damage.id === id));
+    await sweep(mended.flatMap(watchpoint => CACHE_KINDS.map(kind => recordKey(kind, watchpoint))));
     // Notes go first, so that a kill in between leaves no watchpoint without its note.
     await put('note', notes);
     await putWatchpoints(watchpoints);

@@ -1,8 +1,8 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {z} from 'zod';
 
+import {CopiedWatchpoint, copiedWatchpointSchema, CopyProblem} from 'river/copy';
 import {listWatchpoints, StoredData} from 'store/state';
-import {CopiedWatchpoint, copiedWatchpointSchema, CopyProblem} from 'types/copy';
 import {parseJson} from 'utils/json';
 
 const APP = 'river-discharge-watch';
@@ -32,7 +32,7 @@ export const readCopy = (bytes: Uint8Array): CopiedWatchpoint[] | CopyProblem =>
   const copy = parseJson(text);
   const format = envelopeSchema.safeParse(copy).data?.format;
   if (format === undefined) {
-    return {kind: copy === undefined && text.includes(APP) ? 'cut_off' : 'foreign'};
+    return {kind: text.includes(`"${APP}"`) ? 'damaged' : 'foreign'};
   }
   if (format > COPY_FORMAT) {
     return {kind: 'newer'};
@@ -49,5 +49,5 @@ export const readCopy = (bytes: Uint8Array): CopiedWatchpoint[] | CopyProblem =>
     }
     watchpoints.push(data);
   }
-  return entries ? watchpoints : {kind: 'cut_off'};
+  return entries ? watchpoints : {kind: 'damaged'};
 };

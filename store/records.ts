@@ -1,7 +1,7 @@
 import {sort} from 'd3-array';
 import {z} from 'zod';
 
-import {OWNED_KINDS, recordKey, SETTINGS_KEY, splitKey} from 'store/keys';
+import {OWNED_KINDS, Owner, recordKey, SETTINGS_KEY, splitKey} from 'store/keys';
 import {currentFormat, migrate, StoredKind} from 'store/migrations';
 import {DEFAULT_SETTINGS, StoredData} from 'store/state';
 import {noteSchema, seasonSchema, seriesSchema, settingsSchema, watchpointSchema} from 'types/records';
@@ -38,10 +38,10 @@ export const decodeRecords = (entries: Entries): {data: StoredData; orphans: str
     return watchpoint?.id === id ? [watchpoint] : [];
   });
   const watchpoints = new Map(sort(readable, ({createdAt}) => createdAt).map(watchpoint => [watchpoint.id, watchpoint]));
-  // A damaged watchpoint keeps all that it owns, and its note is read, so that a restore can keep that too.
-  const owners = [...readable, ...damaged.map(({id}) => ({id, cellVersion: 0}))];
+  // A damaged watchpoint's note is read too, so that a restore can keep it.
+  const noteOwners = [...readable, ...damaged.map(({id}) => ({id, cellVersion: 0}))];
 
-  const readOwned = <Record>(kind: 'series' | 'season' | 'note', schema: z.ZodType<Record>) => {
+  const readOwned = <Record>(kind: 'series' | 'season' | 'note', schema: z.ZodType<Record>, owners: Owner[] = readable) => {
     const records = new Map<string, Record>();
     for (const owner of owners.filter(other => texts.has(recordKey(kind, other)))) {
       const record = decodeRecord(kind, schema, texts.get(recordKey(kind, owner)));
@@ -67,6 +67,6 @@ export const decodeRecords = (entries: Entries): {data: StoredData; orphans: str
     return owned && (owner ? key !== recordKey(owned, owner) : !texts.has(recordKey('watchpoint', {id, cellVersion: 0})));
   });
 
-  const owned = {series: readOwned('series', seriesSchema), seasons: readOwned('season', seasonSchema), notes: readOwned('note', noteSchema)};
+  const owned = {series: readOwned('series', seriesSchema), seasons: readOwned('season', seasonSchema), notes: readOwned('note', noteSchema, noteOwners)};
   return {data: {ids: [...watchpoints.keys()], watchpoints, ...owned, settings: settings ?? DEFAULT_SETTINGS, damaged}, orphans};
 };

@@ -70,8 +70,8 @@ export const seriesSchema = z.object({
 });
 export type Series = z.infer<typeof seriesSchema>;
 
-/** What is kept of a cell's past years. `river/season.ts` packs and reads the ranges. */
-export const seasonSchema = z.object({fetchedAt: instantSchema, yearlyPeaks: z.array(flowSchema), packedRanges: z.string().regex(/^[\da-z-]*$/)});
+/** What is kept of a cell's past years. `river/season.ts` packs the ranges, and checks each as it reads it. */
+export const seasonSchema = z.object({fetchedAt: instantSchema, yearlyPeaks: z.array(flowSchema), packedRanges: z.string()});
 export type Season = z.infer<typeof seasonSchema>;
 
 export const noteSchema = z.object({text: z.string(), updatedAt: instantSchema});

@@ -23,7 +23,7 @@ const {highRelative, rising3d, changing1d, changing3d} = BAND_THRESHOLDS;
 export const BAND_RULES: Record<Band, string> = {
   insufficient: `Not enough data means fewer than ${MIN_BASELINE_DAYS} days of history have a value.`,
   high_relative: `High relative means ${highRelative}% of the recent median or more, or flow in a bed that was mostly dry.`,
-  rising: `Rising means up ${rising3d}% or more on three days earlier.`,
+  rising: `Rising means at least ${rising3d}% higher than three days earlier.`,
   changing: `Changing means a change of at least ${changing1d}% in a day or ${changing3d}% in three.`,
   steady: `Steady means no measured change of ${changing1d}% in a day or ${changing3d}% in three.`,
 };

@@ -22,7 +22,7 @@ test('it opens with the disclaimer and the headline, and gives everything that a
     'Figures',
     '• Model cell 55.025, 60.025, 1.1 km from Sample town 1.',
     '• Recent median: 100 m³/s (92 days to 22 Nov 2026).',
-    '• On 22 Nov 2026 flow rose 20% from the day before, and was 20% higher than three days earlier. Rising means up 15% or more on three days earlier.',
+    '• On 22 Nov 2026 flow rose 20% from the day before, and was 20% higher than three days earlier. Rising means at least 15% higher than three days earlier.',
     '• Day 7 (29 Nov 2026): forecast median 200 m³/s, p25–p75 160–240 m³/s.',
     '• Day 30 (22 Dec 2026): forecast median 50.0 m³/s, p25–p75 40.0–60.0 m³/s.',
     expect.stringContaining('one in four is higher'),

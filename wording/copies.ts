@@ -1,4 +1,4 @@
-import {CopyProblem, MAX_COPY_MEGABYTES, RestoreReport} from 'types/copy';
+import {CopyProblem, MAX_COPY_MEGABYTES, RestoreReport} from 'river/copy';
 import {paragraph} from 'wording/display';
 import {counted} from 'wording/plural';
 
@@ -9,7 +9,7 @@ export const COPY_NOT_SAVED = 'The copy could not be saved. Check the device’s
 const CAUSES = {
   too_large: `That file is over ${MAX_COPY_MEGABYTES} MB, too large for a copy.`,
   foreign: 'That file is not a copy from this app.',
-  cut_off: 'That copy is cut off or damaged: it is not complete JSON.',
+  damaged: 'That copy is cut off, or its JSON is damaged.',
   newer: 'That copy was saved by a newer version of the app, so update the app.',
   wrong_encoding: 'That copy has letters in an unknown encoding. Save it again as UTF-8.',
   not_read: 'That file could not be read.',

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
+import {findMovement} from 'river/movement';
 import {days, scriptedReading} from 'tests/sampleData';
 import {notation, NOW, read, TODAY} from 'tests/support/words';
 import {explainBand} from 'wording/bands';
 import {describeMarkerLevel} from 'wording/marker';
+import {describeMovement} from 'wording/movement';
 
 const explain = (reading, today = TODAY) => explainBand(reading, today, notation);
 
@@ -31,7 +33,7 @@ test('each claim about movement is true of every day that it covers', () => {
   fc.assert(
     fc.property(recentDays, fc.constantFrom(0, 20), ([three, two, one, last], usual) => {
       const latest = last ?? 5;
-      const text = explain(read(days(88, usual), three, two, one, latest));
+      const text = describeMovement(findMovement(read(days(88, usual), three, two, one, latest)), notation);
       const claims = [
         [/stayed at zero/, [three, two, one, latest].every(flow => flow === 0)],
         [/did not change/, [three, two, one].every(flow => flow === latest)],

@@ -5,7 +5,7 @@ import {Notation} from 'wording/notation';
 const againstDayBefore = (comparison: Comparison): string | null =>
   comparison.kind === 'changed'
     ? `${comparison.percent > 0 ? 'rose' : 'fell'} ${changeSizeText(comparison.percent, 1)} from the day before`
-    : {missing: null, same: 'was the same as the day before', from_zero: 'rose from zero the day before'}[comparison.kind];
+    : {missing: null, same: 'was the same as the day before', from_zero: 'rose from zero'}[comparison.kind];
 
 const againstThreeDaysBefore = (comparison: Comparison): string | null =>
   comparison.kind === 'changed'
@@ -25,6 +25,9 @@ export const describeMovement = (movement: Movement, notation: Notation): string
         : `Flow was zero on ${day}, after ${notation.flow(flow)} on ${notation.day(date)}.`;
     }
     case 'compared': {
+      if (movement.dayBefore.kind === 'from_zero' && movement.threeDaysBefore.kind === 'from_zero') {
+        return `On ${day} flow rose from zero.`;
+      }
       const clauses = [againstDayBefore(movement.dayBefore), againstThreeDaysBefore(movement.threeDaysBefore)];
       const measured = clauses.filter(clause => clause !== null);
       return measured.length === 0

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useCallback} from 'react';
 
 import {Row, Text, Touchable} from 'components/core';
@@ -18,7 +19,8 @@ interface Props {
 export const SeasonLine = ({watchpoint, season, statement}: Props) => {
   const attempt = useSeasonAttempt(watchpoint);
   const {id} = watchpoint;
-  useWhileInFront(useCallback(() => void ensureSeason(id), [id]));
+  const isFocused = useIsFocused();
+  useWhileInFront(useCallback(() => void (isFocused && ensureSeason(id)), [id, isFocused]));
   const retry = useCallback(() => void refetchSeason(watchpoint), [watchpoint]);
   const isComparing = attempt ? attempt.failure === null : season === null;
 

@@ -111,6 +111,7 @@ test('a restore mends a damaged watchpoint, and keeps its bytes and its note', a
 test.each([
   ['with a byte order mark and CRLF', `\ufeff${COPY.replaceAll('\n', '\r\n')}`],
   ['as UTF-16', Buffer.from(`\ufeff${UNESCAPED}`, 'utf16le')],
+  ['with a tab and a line break in a name', COPY.replace('Old ferry', 'Old\\tferry\\n')],
   ['on one line, with its letters written out', UNESCAPED],
 ])('a copy saved again %s restores the same', async (_, contents) => {
   await openSettings();
@@ -121,7 +122,8 @@ test.each([
 test.each([
   ['foreign', '{"watchpoints": []}', 'That file is not a copy from this app.'],
   ['a picture', Buffer.from([137, 80, 78, 71, 0, 255]), 'That file is not a copy from this app.'],
-  ['cut off', COPY.slice(0, 500), 'That copy is cut off or damaged'],
+  ['cut off', COPY.slice(0, 500), 'That copy is cut off, or its JSON is damaged.'],
+  ['without its format', COPY.replace('"format": 1', '"format": "1"'), 'its JSON is damaged'],
   ['newer', COPY.replace('"format": 1', '"format": 2'), 'saved by a newer version'],
   ['over 20 MB', COPY.padEnd(20_000_001), 'over 20 MB'],
   ['in Windows-1252', Buffer.from(UNESCAPED.replace('🌊', ''), 'latin1'), 'Save it again as UTF-8.'],

@@ -126,11 +126,13 @@ describe('format 1', () => {
     expect([question(), phone.floodRequests()]).toEqual([null, []]);
   });
 
-  test('a ditch that was never looked around gets the question', async () => {
+  test('a ditch that was never looked around gets the question, and then its season, however slow', async () => {
     storeOld({largerNearby: null});
+    phone.standIn.misbehave(right => new Promise(resolve => setTimeout(() => resolve(right), 2500)), {when: isSeasonRequest});
     await phone.launch();
     await openDetail();
     expect(await screen.findByTestId('river-question')).toBeOnTheScreen();
+    expect(await seasonText()).toMatch(/usual for 22 Nov/i);
   });
 });
 

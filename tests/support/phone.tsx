@@ -29,7 +29,6 @@ Object.entries(Object.getOwnPropertyDescriptors(reactNative)).forEach(([name, {g
   void (get && Object.defineProperty(reactNative, name, {get: () => (value ??= get())}));
 });
 // The preset's own screen has text at 200%.
-void reactNative.useWindowDimensions;
 reactNative.Dimensions.set({window: {width: 390, height: 844, scale: 2, fontScale: 1}});
 SHARED_LIBRARIES.forEach(name => {
   const library = require(name);
