@@ -37,7 +37,7 @@ const BLOCKED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'River Discharge Watch',
   slug: 'river-discharge-watch',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   icon: './assets/icon.png',
   ios: {bundleIdentifier: APP_ID, supportsTablet: true},

@@ -84,7 +84,31 @@ test('a failed refresh is tried again when the connection returns', async () => 
   await refresh();
   expect(textOf('refresh-summary')).toBe('2 watchpoints could not be refreshed. There was no connection.');
   await act(async () => phone.system.setConnected(true));
-  await waitFor(() => expect(screen.queryByTestId('refresh-summary')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('refresh-summary')).not.toBeOnTheScreen());
+});
+
+test('tries that were made offline use none of the quota', async () => {
+  store(10);
+  await phone.launch();
+  phone.system.isConnected = false;
+  phone.standIn.misbehave('drop', {times: 14});
+  for (let tries = 0; tries < 15; tries++) {
+    phone.standIn.quota.reset();
+    await press('Refresh');
+    await waitFor(() => expect(phone.floodRequests()).toHaveLength(tries + 1));
+  }
+  await phone.settle();
+  expect(notRefreshed(10)).toEqual([]);
+});
+
+test('a cell that has lost its discharge is not asked for again at every return to the front', async () => {
+  store(2);
+  phone.standIn.script(sampleCell(0), {history: [null]});
+  await phone.launch();
+  await refresh();
+  await phone.setAppState('active');
+  await phone.settle();
+  expect([phone.floodRequests().length, textOf('refresh-summary')]).toEqual([1, expect.stringContaining('no discharge for this cell')]);
 });
 
 test('a request that dies while the app is suspended blames no cell, and is tried again in front', async () => {

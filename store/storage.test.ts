@@ -54,6 +54,13 @@ describe('format 1', () => {
     expect(phone.system.sent.map(({body}) => parseInt(body))).toEqual([160, 180]);
   });
 
+  test('a cell that had just timed out is left in peace for the rest of its 15 minutes', async () => {
+    phone.storeRaw(formatOne);
+    phone.elapsed = -55 * 60_000;
+    await phone.launch();
+    expect([rowNames().length, phone.floodRequests()]).toEqual([2, []]);
+  });
+
   test('it opens on a full disk, and stays as it was', async () => {
     phone.storeRaw(formatOne);
     phone.system.failWrite = () => true;

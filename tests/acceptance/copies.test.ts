@@ -91,6 +91,13 @@ test('a restore only adds: it skips what is here, keeps both notes, and a second
   expect([await restore(COPY), phone.system.writes]).toEqual(['Added 0 watchpoints. 2 were already here.', []]);
 });
 
+test('with a connection, restored watchpoints get their flows at once', async () => {
+  await openSettings();
+  await restore(COPY);
+  await openTab('Watchline');
+  expect(screen.getAllByText('100 m³/s')).toHaveLength(2);
+});
+
 test('a Compare slot that is taken stays with its holder', async () => {
   phone.store([{id: 'mine', compareSlot: 2}]);
   await openSettings();

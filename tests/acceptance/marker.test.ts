@@ -82,6 +82,16 @@ test('changing only Notify is saved, and on a stale cache the next crossing stil
   expect(phone.system.sent).toHaveLength(1);
 });
 
+test('a crossing that could not be sent yet is dropped when Notify is switched off', async () => {
+  Object.assign(phone.system, {permission: 'granted', failNotify: true});
+  await openEditor({marker: sampleMarker({lastSide: 'above', pending: {flow: 155, date: '2026-11-22', pctOfMedian: 155, backBy: null}})});
+  await flip('Notify', false);
+  await press('Save');
+  phone.system.failNotify = false;
+  await refreshAt(160);
+  expect(phone.system.sent).toEqual([]);
+});
+
 test('flow that went 400, 250, 140 between two checks sends one notification, which says that it is back below', async () => {
   phone.system.permission = 'granted';
   phone.store([{reading: scriptedReading(endingAt(100), START - 3 * DAY), marker: sampleMarker({lastSideDate: '2026-11-19'})}]);

@@ -99,6 +99,19 @@ test.each([
   expect(textOf('watchpoint-row')).not.toContain('Check the river');
 });
 
+test('a look-around that ends after the question was answered does not reopen it', async () => {
+  const {arrived, release} = phone.standIn.hold(isLookAround);
+  phone.store([onDitch({riverCheck: {state: 'unchecked'}})]);
+  await phone.launch();
+  await openDetail();
+  await act(() => arrived);
+  // As from another browser tab.
+  await act(() => phone.module('store/riverChoice').keepRiver('w1'));
+  release();
+  await refresh();
+  expect(question()).not.toBeOnTheScreen();
+});
+
 describe('format 1', () => {
   const storeOld = changes => {
     const record = {...JSON.parse(formatOne['river/watchpoint/w1']), ...MEMPHIS, marker: null, ...changes};
@@ -114,7 +127,7 @@ describe('format 1', () => {
     await openDetail();
     expect(textOf('river-question')).toContain('A very large river (about 11,640 m³/s) is modeled 4.1 km from the place.');
     await press(answer);
-    await waitFor(() => expect(question()).toBeNull());
+    await waitFor(() => expect(question()).not.toBeOnTheScreen());
     await expectCell(cell);
   });
 
@@ -147,6 +160,7 @@ describe('Change river', () => {
 
   test('keeps the name, note, slot and marker rule, replaces the series and season, and notifies nothing', async () => {
     phone.system.permission = 'granted';
+    phone.system.tray.set('w1', {});
     phone.store([onDitch(SAVED)]);
     await phone.launch();
     await openDetail();
@@ -163,7 +177,19 @@ describe('Change river', () => {
     expect(textOf('headline')).toMatch(/^[\d,]{5,6} m³\/s/);
     expect(screen.getByRole('heading', {name: 'Mud Island'})).toBeOnTheScreen();
     expect(['Marker', 'Note', 'Remove from compare'].map(name => textOf(button(name))).join()).toMatch(/Above 50% · notify on.*Gate code/);
-    expect([phone.system.sent, phone.system.storage.size]).toEqual([[], 4]);
+    expect([phone.system.sent, phone.system.tray.size, phone.system.storage.size]).toEqual([[], 0, 4]);
+  });
+
+  test('Save before the other flows are known leaves the question open', async () => {
+    phone.standIn.misbehave('drop', {when: isLookAround});
+    phone.store([onDitch({riverCheck: {state: 'larger_nearby', meanFlow: 11_640, distanceKm: 3.6, cell: null}})]);
+    await phone.launch();
+    await openDetail();
+    await press('Change river');
+    await screen.findByText('Could not check for other flows nearby.');
+    await press('Save');
+    await expectCell(DITCH);
+    expect(question()).toBeOnTheScreen();
   });
 
   test('starts on the saved cell, and saving that changes nothing', async () => {
@@ -234,7 +260,18 @@ describe('a refresh with other values for the same days', () => {
     expect(textOf('river-question')).toContain('from about 1,800 m³/s to 18.0 m³/s');
     expect([phone.system.sent, await seasonText()]).toEqual([[], expect.stringContaining('no past years')]);
     await press('Keep the nearest');
-    await waitFor(() => expect(question()).toBeNull());
+    await waitFor(() => expect(question()).not.toBeOnTheScreen());
+  });
+
+  test('the old season is not taken over from another watchpoint on the cell', async () => {
+    const {lat: cellLat, lon: cellLon} = sampleCell(0);
+    const sample = {cellLat, cellLon, reading: scriptedReading({history: days(92, 1800)}, START), season: flatSeason([1000, 1500, 2000, 3000], START)};
+    phone.store([sample, sample]);
+    phone.standIn.script(sampleCell(0), {history: days(31 * 365, 18)});
+    await phone.launch();
+    await openDetail();
+    await refresh();
+    expect(await seasonText()).toBe('Usual for 22 Nov (18.0–18.0 m³/s).');
   });
 
   test.each([

@@ -2,7 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {refusal} from 'standIn/reply';
 import {days, endingAt, flatSeason, sampleCell, scriptedReading} from 'tests/sampleData';
-import {editDaily, editText, isSeasonRequest} from 'tests/support/faults';
+import {editDaily, editJson, editText, isSeasonRequest} from 'tests/support/faults';
 import {DAY, phone, START} from 'tests/support/phone';
 import {addPlace, confirm, dragTo, lookAroundFrom, openDetail, press, refresh, seasonText, tap, textOf} from 'tests/support/user';
 
@@ -72,6 +72,7 @@ test.each([
   ['cut off', editText(body => body.slice(0, 50_000)), 'could not be read'],
   ['oversized', editDaily(({time, river_discharge}) => ({time: [...time, '2023-01-01'], river_discharge: [...river_discharge, 1]})), 'could not be read'],
   ['missing a date', editDaily(({time, river_discharge}) => ({time: time.toSpliced(9, 1), river_discharge: river_discharge.slice(1)})), 'could not be read'],
+  ['for a distant cell', editJson(reply => ({...reply, latitude: 12})), 'could not be read'],
   ['all null', editDaily(({time}) => ({river_discharge: days(time.length, null)})), 'no past years'],
   ['without data', refusal(400, 'No data is available for this location'), 'no past years'],
   ['short', editDaily(({time, river_discharge}) => ({time: time.slice(0, 4000), river_discharge: river_discharge.slice(0, 4000)})), 'fewer than 20 past years'],

@@ -53,7 +53,7 @@ export const fetchCellFor = async query => {
 
 export const lookAroundFrom = async query => {
   await fetchCellFor(query);
-  await waitFor(() => expect(screen.queryByText(/Looking for other flows/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Looking for other flows/)).not.toBeOnTheScreen());
 };
 
 export const addPlace = async query => {
@@ -73,7 +73,7 @@ export const confirm = async label => {
   await press(label);
   expect(screen.getByTestId('confirm-dialog')).toBeOnTheScreen();
   await press(label);
-  await waitFor(() => expect(screen.queryByTestId('confirm-dialog')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('confirm-dialog')).not.toBeOnTheScreen());
   await pause();
 };
 
