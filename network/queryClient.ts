@@ -4,6 +4,7 @@ import {QueryClient} from '@tanstack/react-query';
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0, refetchOnWindowFocus: false, structuralSharing: false},
-    mutations: {networkMode: 'always', gcTime: 0},
+    // One that outlives its screen is looked at this often until it ends, so zero would spin.
+    mutations: {networkMode: 'always', gcTime: 1000},
   },
 });

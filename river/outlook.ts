@@ -31,9 +31,9 @@ export type Outlook =
 
 export const isMuchLessCertain = (date: IsoDate, today: IsoDate): boolean => daysBetween(today, date) > SURER_DAYS;
 
-export const isCountedRise = (from: number, to: number): boolean => reaches(to - from, Math.max(from * COUNTED_SHARE, FLOWING_FROM));
+const isCountedRise = (from: number, to: number): boolean => reaches(to - from, Math.max(from * COUNTED_SHARE, FLOWING_FROM));
 
-export const isCountedFall = (from: number, to: number): boolean => reaches(from - to, Math.max(from * COUNTED_SHARE, FLOWING_FROM));
+const isCountedFall = (from: number, to: number): boolean => reaches(from - to, Math.max(from * COUNTED_SHARE, FLOWING_FROM));
 
 const coming = (timeline: Timeline, today: IsoDate, column: 'median' | 'p75'): DayFlow[] =>
   forecastOf(timeline).flatMap(({date, [column]: flow}) => (date >= today && flow !== null ? [{date, flow}] : []));

@@ -35,7 +35,7 @@ export const inTurnOrder = (watchpoints: Watchpoint[], series: SeriesById, now: 
 
 export const planRun = (queue: Watchpoint[], series: SeriesById): Run => ({
   waiting: groups(queue, ({cellLat, cellLon}) => `${cellLat},${cellLon}`).flatMap(([, sharing]) =>
-    sharing.slice(0, 1).map(first => ({cell: cellOf(first), ids: sharing.map(({id}) => id), isAlone: sharing.some(({id}) => series.get(id)?.failedAloneAt)})),
+    sharing.slice(0, 1).map(first => ({cell: cellOf(first), ids: sharing.map(({id}) => id), isAlone: sharing.some(({id}) => series.get(id)?.isAskedAlone)})),
   ),
   failing: NOT_FAILING,
   endedBy: null,

@@ -26,10 +26,10 @@ const watchpointFrom1 = fields({
   return {...old, cellVersion: 0, riverCheck};
 });
 
-const seriesFrom1 = fields({attemptedAt: z.number(), lastError: failureKindSchema.nullable()}).transform(old => ({
-  ...old,
-  failedAloneAt: old.lastError && isCellFailure(old.lastError) ? old.attemptedAt : null,
-}));
+const seriesFrom1 = fields({attemptedAt: z.number(), lastError: failureKindSchema.nullable()}).transform(old => {
+  const isSuspect = old.lastError !== null && isCellFailure(old.lastError);
+  return {...old, failedAloneAt: isSuspect ? old.attemptedAt : null, isAskedAlone: isSuspect};
+});
 
 const settingsFrom1 = fields({}).transform(old => ({...old, lastRunResult: null, checksWorkedAt: old.lastBackgroundRun, unit: 'm3s'}));
 

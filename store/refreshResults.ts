@@ -1,3 +1,5 @@
+import {shallow} from 'zustand/shallow';
+
 import {isSameCell} from 'river/grid';
 import {Stop} from 'river/refreshRun';
 import {findFlowChange} from 'river/riverCheck';
@@ -25,10 +27,14 @@ export const stillAt = ({cell, ids}: Stop, {watchpoints}: StoredData): Watchpoin
 /** `failedAloneAt` is given when the cells themselves are to blame, which sends them to the back of the queue. */
 export const storeFailure = (stops: Stop[], kind: FailureKind, failedAloneAt?: number): Promise<void> =>
   inWriteQueue(async data => {
-    const entries = stops
-      .flatMap(stop => stillAt(stop, data))
-      .filter(({id}) => failedAloneAt !== undefined || data.series.get(id)?.lastError !== kind)
-      .map((watchpoint): Entry<'series'> => [watchpoint, failedSeries(data.series.get(watchpoint.id), kind, failedAloneAt)]);
+    const entries = stops.flatMap(stop =>
+      stillAt(stop, data).flatMap((watchpoint): Entry<'series'>[] => {
+        const before = data.series.get(watchpoint.id);
+        // A split is remembered, or a run that is always cut short after it would start with the same bad request for ever.
+        const after = failedSeries(before, kind, stop.isAlone || failedAloneAt !== undefined, failedAloneAt);
+        return shallow(before, after) ? [] : [[watchpoint, after]];
+      }),
+    );
     if (entries.length > 0) {
       // The failure must show even if storage refuses it.
       show('series', entries);

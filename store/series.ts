@@ -16,13 +16,15 @@ export const freshSeries = ({fetchedAt, context, timeline}: Reading): Series => 
   status: 'fresh',
   lastError: null,
   failedAloneAt: null,
+  isAskedAlone: false,
   cache: {fetchedAt, context, packedDays: JSON.stringify(columnsFromTimeline(timeline))},
 });
 
-export const failedSeries = (previous: Series | undefined, lastError: FailureKind, failedAloneAt = previous?.failedAloneAt ?? null): Series => ({
+export const failedSeries = (previous: Series | undefined, lastError: FailureKind, isAskedAlone: boolean, failedAloneAt = previous?.failedAloneAt ?? null): Series => ({
   status: 'failed',
   lastError,
   failedAloneAt,
+  isAskedAlone,
   cache: previous?.cache ?? null,
 });
 

@@ -65,6 +65,8 @@ export const seriesSchema = z.object({
   lastError: failureKindSchema.nullable(),
   /** When this cell itself last failed, if it has since its last good reply. */
   failedAloneAt: instantSchema.nullable(),
+  /** It has failed, or was in a request that did, since its last good reply. */
+  isAskedAlone: z.boolean(),
   /** The days stay packed as text, so that start-up need not read them. */
   cache: z.object({fetchedAt: instantSchema, context: contextSchema, packedDays: z.string()}).nullable(),
 });

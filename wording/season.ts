@@ -13,7 +13,7 @@ export const USUAL_MEANS = `Usual is the middle half of flows within ${DAYS_EITH
 
 export const COMPARING = `Comparing with ${PAST_SPAN}…`;
 
-export const STANDING_NAMES: Record<Standing, string> = {
+const STANDING_NAMES: Record<Standing, string> = {
   much_above: 'Much above usual',
   above: 'Above usual',
   usual: 'Usual',

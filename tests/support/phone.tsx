@@ -1,3 +1,4 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {act, cleanupAsync, configure, screen, render} from '@testing-library/react-native';
 import {range} from 'd3-array';
 import {AppState} from 'react-native';
@@ -37,6 +38,9 @@ SHARED_LIBRARIES.forEach(name => {
 
 let appStateListeners;
 const realTimeout = setTimeout;
+
+// A mutation in a killed process never ends, and its timer must not keep Jest alive.
+timeoutManager.setTimeoutProvider({setTimeout: (callback, delay) => realTimeout(callback, delay).unref(), clearTimeout, setInterval, clearInterval});
 
 // The preset makes this follow Date.now, which tests set forward and back.
 let skipped = 0;
