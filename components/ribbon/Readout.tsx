@@ -1,4 +1,4 @@
-import {greatest} from 'd3-array';
+import {greatest, sum} from 'd3-array';
 import {useCallback} from 'react';
 import {useStore} from 'zustand';
 
@@ -39,9 +39,11 @@ export const Readout = ({longestUsual, ...props}: Props & {longestUsual: string}
   const value = layOut('value', hasLargeText ? 'heading' : 'title', TOUCH_TARGET);
   const parts = [heading, value, layOut('detail', 'caption', PADDING), layOut('usual', 'caption', PADDING, [longestUsual, ...props.readouts.map(({usual}) => usual)])];
 
+  const textHeight = sum(parts, part => part.height);
   return (
-    <Column fill="page" padY={PADDING} style={{borderRadius: RADIUS}}>
-      <Column testID="ribbon-readout" accessible>
+    <Column fill="page" style={{height: textHeight + 2 * PADDING, borderRadius: RADIUS}}>
+      {/* Out of the flow and of a fixed size, so that a new day lays out these lines and not the whole page. */}
+      <Column testID="ribbon-readout" accessible style={{position: 'absolute', left: 0, top: PADDING, width, height: textHeight, overflow: 'hidden'}}>
         {parts.map(({part, variant, padX, height}) => (
           <Column key={part} padX={padX} justify="center" style={{minHeight: height}}>
             <Text variant={variant} color={part === 'value' ? 'text' : 'textSecondary'} centered>

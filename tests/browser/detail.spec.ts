@@ -4,7 +4,7 @@ import {join} from 'node:path';
 
 import {NOW, test} from 'tests/browser/fixtures';
 import {doubleTextSize} from 'tests/browser/largeText';
-import {days, sampleCell, sampleStorage, scriptedReading} from 'tests/sampleData';
+import {days, generatedReading, generatedSeason, sampleCell, sampleStorage, scriptedReading} from 'tests/sampleData';
 import {isSeasonRequest} from 'tests/support/faults';
 
 const RECORDED = process.env.RECORDED_REPLIES;
@@ -59,6 +59,22 @@ for (const [device, width, hasLargeText] of [
       expect(await places(), await phone.byId('season').innerText()).toEqual(before);
       await phone.press('Back');
     }
+  });
+
+  test(`on ${device}, the readout cuts off no day of a great river in ft³/s`, async ({phone, page}) => {
+    await page.setViewportSize({width, height: 700});
+    if (hasLargeText) {
+      await doubleTextSize(page);
+    }
+    await phone.open(sampleStorage([{reading: generatedReading(24_000, 3, NOW), season: generatedSeason(24_000, 3, NOW)}], {unit: 'ft3s'}));
+    await phone.openDetail();
+    const heights = new Set();
+    for (const key of [...Array(91).fill('ArrowLeft'), ...Array(121).fill('ArrowRight')]) {
+      await page.getByRole('slider').press(key);
+      heights.add(await phone.byId('ribbon-readout').evaluate(readout => readout.scrollHeight));
+    }
+    await expect(phone.byId('ribbon-readout')).toContainText('22 Dec');
+    expect([...heights]).toEqual([(await phone.byId('ribbon-readout').boundingBox()).height]);
   });
 }
 
