@@ -80,6 +80,9 @@ for (const [device, viewport, hasLargeText] of [
       if (name === 'Detail') {
         await expectRibbonUsable(phone, viewport);
       }
+      if (name === 'River question') {
+        await expect(phone.button('Keep the nearest')).toBeInViewport({ratio: 0.25});
+      }
     });
   });
 }
