@@ -5,6 +5,11 @@ import {Platform} from 'react-native';
 
 import {FileGateway} from 'device/fileGateway';
 
+// Android's sheet returns when the chosen app's screen closes, and an upload may read the file after that. iOS's waits.
+const LINGER_MS = Platform.OS === 'android' ? 60_000 : 0;
+
+let cleanUp: ReturnType<typeof setTimeout> | undefined;
+
 const outbox = () => new Directory(Paths.cache, 'outbox');
 
 // The system may be using an entry of the cache, or may have removed it first.
@@ -18,13 +23,14 @@ const discard = (entry: File | Directory): void => {
 
 export const files: FileGateway = {
   async offer(name, json) {
+    clearTimeout(cleanUp);
     outbox().create({idempotent: true});
     try {
       const file = new File(outbox(), name);
       await file.write(json);
       await shareAsync(file.uri, {mimeType: 'application/json', UTI: 'public.json'});
     } finally {
-      discard(outbox());
+      cleanUp = setTimeout(() => discard(outbox()), LINGER_MS);
     }
   },
 

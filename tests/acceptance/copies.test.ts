@@ -27,6 +27,7 @@ const restore = async contents => {
 const saveCopy = async () => {
   const {shared} = phone.system.files;
   const before = shared.length;
+  phone.hurry(100);
   await press('Save a copy');
   await waitFor(() => expect(shared).toHaveLength(before + 1));
   return shared.at(-1);
@@ -42,7 +43,7 @@ test('a copy holds what the user made, says that it holds the notes, and leaves 
   await openSettings();
   expect(screen.getByText(/one file with your watchpoints, markers and private notes/)).toBeOnTheScreen();
   expect(withoutTime(await saveCopy())).toBe(withoutTime(COPY));
-  expect(phone.system.files.inAppFolders()).toEqual([]);
+  await waitFor(() => expect(phone.system.files.inAppFolders()).toEqual([]));
 });
 
 test('a file that a kill left on offer is removed at the next start', async () => {

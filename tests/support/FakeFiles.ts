@@ -35,7 +35,14 @@ export class FakeFiles {
     }
     return {
       'expo-file-system': {File: Entry, Directory: Entry, Paths: {cache: new Entry(CACHE)}},
-      'expo-sharing': {shareAsync: uri => this.sheet().then(() => void this.shared.push(disk.get(uri).toString()))},
+      'expo-sharing': {
+        shareAsync: async uri => {
+          await this.sheet();
+          const take = () => void this.shared.push(disk.get(uri)?.toString());
+          // On Android the chosen app holds only the file's address, and can read it after the sheet has returned.
+          return Platform.OS === 'android' ? void setTimeout(take, 20) : take();
+        },
+      },
       'expo-document-picker': {
         getDocumentAsync: async ({copyToCacheDirectory = true}) => {
           if (!this.toPick) {
