@@ -4,7 +4,7 @@ import {daysBetween, laterDay, modelDay} from 'river/days';
 import {Season, Series} from 'types/records';
 import {Context, IsoDate, Reading} from 'types/river';
 
-const STALE_AFTER_HOURS = 36;
+export const STALE_AFTER_HOURS = 36;
 export const CHECKS_OVERDUE_HOURS = 48;
 const DUE_AFTER = 12 * millisecondsInHour;
 const RETRY_AFTER = 15 * millisecondsInMinute;

@@ -67,8 +67,20 @@ test('a bed that held only traces is usually dry, and a trace in it is usual', (
     past(() => 0.09),
     NOW,
   );
-  expect(say(season, read(days(91, 0), 0.05))).toMatchObject({text: 'Usual for 22 Nov (usually dry).', notes: ''});
+  expect(say(season, read(days(91, 0), 0.05))).toMatchObject({text: 'It is usually dry around 22 Nov.', notes: ''});
   expect(say(season, read(days(91, 0), 0.1))).toMatchObject({text: 'Much above usual for 22 Nov (usually dry).', notes: 'Over the yearly peak of 26 of 26 years.'});
+});
+
+test('a note on the band and the season agrees with the figures beside it', () => {
+  const season = flatSeason([40, 60, 110, 200], NOW);
+  const notes = (median, latest) => say(season, read(days(91, median), latest)).notes;
+  expect([notes(120, 119), notes(50, 100), notes(100, 140), notes(120, 100), notes(120, 180)]).toEqual([
+    'High for the season, but its recent median is high too.',
+    'High against its recent median, but not for the season.',
+    '',
+    '',
+    '',
+  ]);
 });
 
 test('yearly peaks are mentioned from half the years, for the latest value or the forecast', () => {

@@ -13,25 +13,27 @@ export const standingOf = (flow: number, {p10, p25, p75, p90}: UsualRange): Stan
   return counted > p90 ? 'much_above' : counted > p75 ? 'above' : counted >= p25 ? 'usual' : counted >= p10 ? 'below' : 'much_below';
 };
 
+const isAboveUsual = (flow: number, usual: UsualRange): boolean => STANDINGS.indexOf(standingOf(flow, usual)) > STANDINGS.indexOf('usual');
+
 export interface SeasonPlace {
   date: IsoDate;
   standing: Standing;
   usual: UsualRange;
-  /** Set when flow is high by one measure and not by the other. */
-  highOnlyAgainst: 'median' | 'season' | null;
+  /** Why the band and the season point different ways, if they do. */
+  contrast: 'not_high_for_season' | 'median_high_too' | null;
   /** How many years' peaks are exceeded, where that is at least half. `forecast` is given only if it is more than `latest`. */
   peaksTopped: {latest: number | null; forecast: number | null; years: number};
 }
 
 /** Where the latest value stands among past years. Null if there is none, or too few years to say. */
 export const placeInSeason = (season: Season, reading: Reading, today: IsoDate): SeasonPlace | null => {
-  const {latest, latestDate: date, band} = reading.context;
+  const {latest, latestDate: date, baselineMedian, band} = reading.context;
   const usual = date === null ? null : usualOn(season, date);
   if (latest === null || date === null || !usual) {
     return null;
   }
-  const standing = standingOf(latest, usual);
-  const isAboveUsual = standing === 'above' || standing === 'much_above';
+  const isHigh = isAboveUsual(latest, usual);
+  const isMedianHigh = baselineMedian !== null && isAboveUsual(baselineMedian, usual);
   const years = season.yearlyPeaks.length;
   const topped = (flow: number, atLeast: number) => {
     const count = season.yearlyPeaks.filter(peak => traceAsZero(flow) > peak).length;
@@ -40,9 +42,9 @@ export const placeInSeason = (season: Season, reading: Reading, today: IsoDate):
   const byLatest = topped(latest, 0);
   return {
     date,
-    standing,
+    standing: standingOf(latest, usual),
     usual,
-    highOnlyAgainst: band === 'insufficient' || isAboveUsual === (band === 'high_relative') ? null : isAboveUsual ? 'season' : 'median',
+    contrast: band === 'high_relative' ? (isHigh ? null : 'not_high_for_season') : isHigh && isMedianHigh ? 'median_high_too' : null,
     peaksTopped: {latest: byLatest, forecast: topped(highestComing(reading.timeline, today)?.flow ?? 0, (byLatest ?? 0) + 1), years},
   };
 };

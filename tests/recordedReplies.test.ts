@@ -115,7 +115,7 @@ const searchRecorded = async name => {
       ['2024-08-15', [0.36, 0.52, 0.81, 0.95], /^0\.46 m³\/s.*Steady.* Below usual for 15 Aug \(0\.52–0\.81 m³\/s\)\. Forecast/],
       ['2025-11-30', [0.8, 1.29, 4.07, 5.92], /^0\.56 m³\/s.*High relative.*165%.* Much below usual for 30 Nov \(1\.29–4\.07 m³\/s\)\. High against its recent median, but not/],
       ['2026-03-12', [1.12, 1.34, 5.49, 10.39], /^7\.93 m³\/s.*High relative.*183%.* Above usual for 12 Mar \(1\.34–5\.49 m³\/s\)\. Forecast/],
-      ['2026-03-27', [1.03, 1.25, 3.78, 5.57], /^7\.09 m³\/s.*Changing.*99%.* Much above usual for 27 Mar \(1\.25–3\.78 m³\/s\)\. High for the season, but not/],
+      ['2026-03-27', [1.03, 1.25, 3.78, 5.57], /^7\.09 m³\/s.*Changing.*99%.* Much above usual for 27 Mar \(1\.25–3\.78 m³\/s\)\. High for the season, but its/],
     ])('on %s has its known percentiles, and Detail gives its standing', async (date, percentiles, headline) => {
       expect(Object.values(usualOn(season(), date))).toEqual(percentiles);
       phone.elapsed = Date.parse(`${shiftDay(date, 1)}T12:00Z`) - START;

@@ -10,13 +10,13 @@ const FACTS = {watchpoint: sampleWatchpoint(0), reading: scriptedReading({...end
 const brief = changes => writeBrief({...FACTS, ...changes}, PREFERENCES);
 
 test('it opens with the disclaimer and the headline, and gives everything that a reader needs to check it', () => {
-  expect(brief({season: flatSeason([40, 60, 110, 150], NOW)}).split('\n')).toEqual([
+  expect(brief({season: flatSeason([40, 60, 90, 150], NOW)}).split('\n')).toEqual([
     'River flow brief: modeled, not an official warning.',
     '',
     'Reach 1',
     '120 m³/s on Sun 22 Nov 2026, 120% of its recent median.',
     'Rising (an evidence prompt).',
-    'Above usual for 22 Nov (60.0–110 m³/s). High for the season, but not against its recent median.',
+    'Above usual for 22 Nov (60.0–90.0 m³/s). High for the season, but its recent median is high too.',
     'Forecast to rise to about 200 m³/s on Sun 29 Nov 2026, then fall.',
     '',
     'Figures',

@@ -48,7 +48,7 @@ export const writeBrief = ({watchpoint, reading, season, lastError, now, isSampl
   const cautions = [
     question && `${CHECK_THE_RIVER}. ${describeQuestion(question, meanFlow(timeline), notation)}`,
     lastError && describeFailedRefresh(lastError, fetchedAt, notation),
-    describeStaleness(fetchedAt, now, notation),
+    describeStaleness(fetchedAt, now),
     ...findCautions(watchpoint.cellDistanceKm, reading, today).map(caution => describeCaution(caution, notation)),
   ].filter(caution => caution !== null);
   const sections = [

@@ -1,4 +1,4 @@
-import {isInFuture, isStale} from 'river/freshness';
+import {isInFuture, isStale, STALE_AFTER_HOURS} from 'river/freshness';
 import {FailureKind} from 'types/failure';
 import {paragraph} from 'wording/display';
 import {Notation} from 'wording/notation';
@@ -54,5 +54,7 @@ export const describeDamage = (kinds: ('watchpoint' | 'note' | 'settings')[]): s
 export const describeFailedRefresh = (kind: FailureKind, lastGoodAt: number | null, notation: Notation): string =>
   paragraph('Refresh failed.', FAILURE_CAUSES[kind], lastGoodAt !== null && `Last good data: ${notation.time(lastGoodAt)}.`);
 
-export const describeStaleness = (fetchedAt: number, now: number, notation: Notation): string | null =>
-  isStale(fetchedAt, now) ? `This data is stale: it was fetched ${notation.time(fetchedAt)}${isInFuture(fetchedAt, now) ? ', which is ahead of this device’s clock' : ''}.` : null;
+export const describeStaleness = (fetchedAt: number, now: number): string | null =>
+  isStale(fetchedAt, now)
+    ? `This data is stale: ${isInFuture(fetchedAt, now) ? 'its fetch time is ahead of this device’s clock' : `it was fetched over ${STALE_AFTER_HOURS} hours ago`}.`
+    : null;

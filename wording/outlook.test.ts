@@ -18,9 +18,9 @@ test.each([
   [100, [88, 104, 95, 80, days(25, 50), 30], 'After a dip, forecast to be near this level until 25 Nov, then fall to about 30.0 m³/s by 22 Dec, which is much less certain.'],
   [100, [days(30, 90)], 'Forecast to fall to about 90.0 m³/s by 23 Nov.'],
   [5, [2, days(29, 0)], 'Forecast to fall to zero by 24 Nov.'],
-  [0.02, [days(30, 0.03)], 'Forecast to be near this level until 22 Dec; the later weeks are much less certain.'],
-  [0, [days(30, 0)], 'Forecast to be dry until 22 Dec; the later weeks are much less certain.'],
-  [100, [104, null, 104], 'Forecast to be near this level until 25 Nov. Some days have no forecast.'],
+  [0.02, [days(30, 0.03)], 'Forecast to be near this level through 22 Dec; the later weeks are much less certain.'],
+  [0, [days(30, 0)], 'Forecast to be dry through 22 Dec; the later weeks are much less certain.'],
+  [100, [104, null, 104], 'Forecast to be near this level through 25 Nov. Some days have no forecast.'],
   [100, [], 'The forecast is unavailable.'],
 ])('from %d, forecast %# says: %s', (latest, median, sentence) => expect(say(forecast(latest, median))).toBe(sentence));
 
@@ -61,7 +61,7 @@ test('each claim about the forecast is true of every day that it covers', () => 
         expect([figure, flows[dayNamed('by')]]).toEqual(Array(2).fill(Math.min(...flows)));
       }
       if (text.includes('near this level')) {
-        const covered = flows.slice(0, dayNamed('until') + 1);
+        const covered = flows.slice(0, dayNamed('(until|through)') + 1);
         expect([isNear(covered.at(-1)), covered.every(isNear)]).toEqual([true, !/a dip/.test(text)]);
       }
     }),

@@ -28,7 +28,10 @@ const describeCourse = (outlook: Forecast, today: IsoDate, {flow, day, weekday}:
     }
     case 'level': {
       const emphasis = outlook.isDry ? 'dry' : 'near this level';
-      return {emphasis, text: `forecast to be ${emphasis} until ${day(outlook.until)}${isMuchLessCertain(outlook.until, today) ? '; the later weeks are much less certain' : ''}.`};
+      return {
+        emphasis,
+        text: `forecast to be ${emphasis} through ${day(outlook.until)}${isMuchLessCertain(outlook.until, today) ? '; the later weeks are much less certain' : ''}.`,
+      };
     }
     case 'unanchored':
       return {emphasis: 'highest', text: `forecast to be highest on ${weekday(outlook.peak.date)}, at about ${flow(outlook.peak.flow)}${doubt(outlook.peak.date, today)}.`};

@@ -21,7 +21,7 @@ const STANDING_NAMES: Record<Standing, string> = {
   much_below: 'Much below usual',
 };
 
-const HIGH_ONLY_AGAINST = {median: 'High against its recent median, but not for the season.', season: 'High for the season, but not against its recent median.'};
+const CONTRASTS = {not_high_for_season: 'High against its recent median, but not for the season.', median_high_too: 'High for the season, but its recent median is high too.'};
 
 export const isUsuallyDry = ({p75}: UsualRange): boolean => p75 === 0;
 
@@ -39,20 +39,20 @@ export interface SeasonStatement extends Statement {
   notes: string;
 }
 
-export const describeSeason = ({standing, date, usual, highOnlyAgainst, peaksTopped}: SeasonPlace, notation: Notation): SeasonStatement => {
+export const describeSeason = ({standing, date, usual, contrast, peaksTopped}: SeasonPlace, notation: Notation): SeasonStatement => {
+  const day = notation.dayOfAnyYear(date);
+  const notes = paragraph(contrast && CONTRASTS[contrast], describePeaks(peaksTopped));
   const emphasis = STANDING_NAMES[standing];
-  return {
-    emphasis,
-    text: `${withRange(`${emphasis} for ${notation.dayOfAnyYear(date)}`, usual, notation)}.`,
-    notes: paragraph(highOnlyAgainst && HIGH_ONLY_AGAINST[highOnlyAgainst], describePeaks(peaksTopped)),
-  };
+  return standing === 'usual' && isUsuallyDry(usual)
+    ? {emphasis: 'usually dry', text: `It is usually dry around ${day}.`, notes}
+    : {emphasis, text: `${withRange(`${emphasis} for ${day}`, usual, notation)}.`, notes};
 };
 
 /** For keeping room, before past years are known. The range is taken to be up to ten times the flow. */
 export const longestSeasonStatement = (flow: number, notation: Notation): SeasonStatement => {
   const usual = {p10: 0, p25: flow * 10, p75: flow * 10 + 1, p90: Infinity};
   const years = PAST_YEARS.last - PAST_YEARS.first + 1;
-  return describeSeason({standing: 'much_above', date: '2001-11-28', usual, highOnlyAgainst: 'season', peaksTopped: {latest: years, forecast: null, years}}, notation);
+  return describeSeason({standing: 'much_above', date: '2001-11-28', usual, contrast: 'median_high_too', peaksTopped: {latest: years, forecast: null, years}}, notation);
 };
 
 /** For a list row: only when it is news, or tempers the band. */

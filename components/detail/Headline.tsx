@@ -22,7 +22,7 @@ export const Headline = ({watchpoint, reading, season, lastError, now}: Watchpoi
   const headline = writeHeadline({reading, season, marker: watchpoint.marker, today}, notation);
   const {latest} = headline;
   const overdue = findCautions(watchpoint.cellDistanceKm, reading, today).find(({kind}) => kind === 'overdue');
-  const age = paragraph(overdue && describeCaution(overdue, notation), describeStaleness(reading.fetchedAt, now, notation));
+  const age = paragraph(overdue && describeCaution(overdue, notation), describeStaleness(reading.fetchedAt, now));
 
   return (
     <Card testID="headline" isTight>

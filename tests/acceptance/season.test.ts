@@ -17,7 +17,7 @@ const openWithout = async (script = withPast(50)) => {
 
 test('a watchpoint saved without a season gets it when Detail first opens, for one request, and keeps it offline', async () => {
   await openWithout();
-  expect(await seasonText()).toBe('Much above usual for 22 Nov (50.0–50.0 m³/s). High for the season, but not against its recent median. Over the yearly peak of 26 of 26 years.');
+  expect(await seasonText()).toBe('Much above usual for 22 Nov (50.0–50.0 m³/s). High for the season, but its recent median is high too. Over the yearly peak of 26 of 26 years.');
   expect(phone.seasonRequests().map(url => url.search)).toEqual(['?latitude=55.025&longitude=60.025&daily=river_discharge&start_date=1997-01-01&end_date=2022-12-31']);
   expect(phone.standIn.quota.total).toBeCloseTo(67.8, 1);
 
