@@ -40,11 +40,15 @@ test('it opens with the disclaimer and the headline, and gives everything that a
 test('an old, failed cache says so in words that stay true, and says which day has passed', () => {
   const text = brief({now: NOW + 8 * DAY, lastError: 'offline'});
   expect(text).toContain('Refresh failed. There was no connection.');
-  expect(text).toContain('This data is stale');
+  expect(text).toContain('This data is stale: it was fetched over 36 hours ago.');
   expect(text).toContain('The latest value is 9 days old.');
   expect(text).toContain('Day 7 (29 Nov 2026, already passed)');
   expect(text).toContain('Day 30 (22 Dec 2026):');
   expect(text).toContain('Not yet compared with past years.');
+});
+
+test('with the clock set back, it does not claim to know the data’s age', () => {
+  expect(brief({now: NOW - DAY})).toContain('This data is stale: its fetch time is ahead of this device’s clock.');
 });
 
 test('it carries the cautions of the card, and a name as plain text', () => {

@@ -152,3 +152,16 @@ test('a restore that cannot be stored says so, and works the next time', async (
   await restore(COPY);
   expect(withoutTime(await saveCopy())).toBe(withoutTime(COPY));
 });
+
+test.each([
+  [1, []],
+  [2, ['Mill weir 🌊', NOTE]],
+])('killed after write %d of a restore, no watchpoint is left without its note', async (writesUntilKill, kept) => {
+  await openSettings();
+  phone.system.writesUntilKill = writesUntilKill;
+  phone.system.files.toPick = Buffer.from(COPY);
+  await press('Restore from a copy');
+  await phone.system.process.died;
+  await phone.launch();
+  expect([phone.stored('watchpoint/w1')?.name, phone.stored('note/w1')?.text].filter(Boolean)).toEqual(kept);
+});
