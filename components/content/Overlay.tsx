@@ -12,8 +12,8 @@ export interface OverlayProps extends PropsWithChildren {
 }
 
 /**
- * Draws its children over the whole app. It is a plain view: a native `Modal` that opens after a swipe back,
- * or closes while its screen pops, is reported to freeze iOS.
+ * Draws its children over the whole app. It is a plain view, since a native `Modal` that opens while a screen is leaving
+ * can freeze iOS: https://github.com/software-mansion/react-native-screens/issues/2125
  */
 export const Overlay = ({label, onRequestClose, children}: OverlayProps) => {
   useEffect(() => {
