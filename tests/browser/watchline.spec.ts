@@ -36,7 +36,10 @@ test('a list of 200 mounts only a screenful, and keeps its place behind Detail',
   await row.scrollIntoViewIfNeeded();
   const before = await row.boundingBox();
   await row.tap();
-  await phone.press('Add to compare', 'Back');
+  await phone.press('Add to compare');
+  // A scroll settles over 200 ms, and a covered list reads as being at its top. Only a script can be back that soon.
+  await page.clock.runFor(300);
+  await phone.press('Back');
   await expect.poll(() => row.boundingBox()).toEqual(before);
   expect(await page.getByTestId('watchpoint-row').count()).toBeLessThan(30);
 });
